@@ -1,0 +1,6 @@
+import en from './locales/en.json';
+import ja from './locales/ja.json';
+
+export type Translations = typeof en;
+
+export const RESOURCES = { en: { translation: en }, ja: { translation: ja } };

@@ -1,0 +1,26 @@
+/** State held outside React. Components read it with `useStore`. */
+export interface ReadonlyStore<State> {
+  readonly getState: () => State;
+  /** Returns the function that unsubscribes. */
+  readonly subscribe: (listener: () => void) => () => void;
+}
+
+export interface Store<State> extends ReadonlyStore<State> {
+  readonly setState: (state: State) => void;
+}
+
+export function createStore<State>(initialState: State): Store<State> {
+  let state = initialState;
+  const listeners = new Set<() => void>();
+  return {
+    getState: () => state,
+    setState: (nextState) => {
+      state = nextState;
+      listeners.forEach((listener) => listener());
+    },
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
