@@ -1,0 +1,10 @@
+/** The browser reads the URL after `click` returns, and gives no event when it has finished. */
+const URL_LIFETIME_MS = 60_000;
+
+export function downloadBlob(blob: Blob, fileName: string): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(blob);
+  link.download = fileName;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), URL_LIFETIME_MS);
+}
