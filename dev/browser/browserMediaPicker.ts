@@ -1,15 +1,10 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { encodeImage } from '../../phone/imageEncoder';
+import { getVideoExtension } from '../../phone/videoFormats';
 import { MAX_IMAGE_EDGE_PIXELS } from '../../src/config/limits';
 import { getTempPath } from '../../src/lib/paths';
 import type { BrowserFileStore } from './browserFileStore';
 import type { MediaPicker, PickedMedia } from '../../src/services/device/media';
-
-const VIDEO_EXTENSIONS: Partial<Record<string, string>> = {
-  'video/mp4': 'mp4',
-  'video/quicktime': 'mov',
-  'video/webm': 'webm',
-};
 
 export function createBrowserMediaPicker(files: BrowserFileStore): MediaPicker {
   async function writeTempFile(blob: Blob, extension: string): Promise<string> {
@@ -26,8 +21,7 @@ export function createBrowserMediaPicker(files: BrowserFileStore): MediaPicker {
   }
 
   async function importVideo(file: File, objectUrl: string): Promise<PickedMedia> {
-    const extension = VIDEO_EXTENSIONS[file.type];
-    if (!extension) throw new Error(`Unsupported video MIME type "${file.type}"`);
+    const extension = getVideoExtension(file.type);
     const video = await loadFirstFrame(objectUrl);
     return {
       kind: 'video',

@@ -1,7 +1,7 @@
+import { clock } from '../../phone/clock';
 import { crypto } from '../../phone/crypto';
 import { createBrowserAccessibility } from './browserAccessibility';
 import { createBrowserAudioPlayer } from './browserAudioPlayer';
-import { browserClock } from './browserClock';
 import { createBrowserDocumentPicker } from './browserDocumentPicker';
 import { browserEnvironment } from './browserEnvironment';
 import { createBrowserFileSharer } from './browserFileSharer';
@@ -41,7 +41,8 @@ export function createBrowserServices(options: {
     printer: browserPrinter,
     keyboard: createBrowserKeyboard(),
     systemBack: createBrowserSystemBack(),
-    clock: browserClock,
+    // A DOM event's timestamp is also on the `performance.now()` clock.
+    clock,
     crypto,
     haptics: { playTap: () => navigator.vibrate?.(10) },
     environment: browserEnvironment,
