@@ -14,7 +14,11 @@ export function createBrowserMediaPicker(files: BrowserFileStore): MediaPicker {
   }
 
   async function importImage(file: File, objectUrl: string): Promise<PickedMedia> {
-    const { uri, extension, mimeType, width, height } = await encodeImage(objectUrl, file.type);
+    // In a browser, the manipulator rejects with a canvas element instead of an Error.
+    const image = await encodeImage(objectUrl, file.type).catch((cause: unknown) => {
+      throw new Error(`Cannot decode the image of type "${file.type}"`, { cause });
+    });
+    const { uri, extension, mimeType, width, height } = image;
     const path = await writeTempFile(await (await fetch(uri)).blob(), extension);
     URL.revokeObjectURL(uri);
     return { kind: 'image', path, posterPath: null, mimeType, width, height };
