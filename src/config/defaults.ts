@@ -11,6 +11,7 @@ export const DEFAULT_SETTINGS: Settings = {
   appearance: 'system',
   publisher: '',
   smilLayout: 'single',
+  playbackRate: 1,
   keyShortcuts: true,
   readerDebounceMs: 500,
   hasSeenRecordingIntro: false,

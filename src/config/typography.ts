@@ -17,6 +17,8 @@ export const FONT_FAMILIES: Record<'latin' | 'japanese', Record<FontWeightName, 
 };
 
 export const LINE_HEIGHT_RATIO = 1.5;
+/** The system text size is followed up to the 200% that WCAG asks for. */
+export const MAX_FONT_SCALE = 2;
 
 export const TYPE_SCALE = {
   figure: { size: 40, weight: 'bold' },

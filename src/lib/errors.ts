@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import type { ErrorCode } from '../types/errors';
 
 /** A failure with a cause that the user can act on. `code` and `params` select its translation. */
@@ -22,4 +24,12 @@ export class CancellationError extends Error {
 
 export function throwIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new CancellationError();
+}
+
+export function translateError(error: unknown, t: TFunction): { title: string; message: string } {
+  const { code, params } = error instanceof CodedError ? error : new CodedError('unexpected');
+  return {
+    title: t(`errors.${code}.title`),
+    message: t(`errors.${code}.message`, { replace: params }),
+  };
 }

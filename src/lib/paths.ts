@@ -1,3 +1,5 @@
+import { toSafeFileName } from './text/safeFileName';
+
 // Every path is relative to the document directory, which iOS may move when the app is updated.
 
 /** Emptied at start-up. */
@@ -20,6 +22,11 @@ export function getSidecarPath(projectId: string, takeId: string): string {
   return `${getClipsDirectory(projectId)}/${takeId}.json`;
 }
 
+/** `renderKey` comes from `getRenderKey`, so an edited take never reuses an outdated MP3. */
+export function getMp3Path(projectId: string, renderKey: string): string {
+  return `${getClipsDirectory(projectId)}/${renderKey}.mp3`;
+}
+
 export function getMediaDirectory(projectId: string): string {
   return `${projectId}/media`;
 }
@@ -33,10 +40,24 @@ export function getPartialBookDirectory(projectId: string): string {
   return `${projectId}/book-partial`;
 }
 
+export function getDaisyDirectory(bookDirectory: string): string {
+  return `${bookDirectory}/daisy`;
+}
+
+/** The zip is named after the title, so that it can be shared without a copy. */
+export function getDaisyZipPath(bookDirectory: string, plainTitle: string): string {
+  return `${bookDirectory}/${toSafeFileName(plainTitle)}.zip`;
+}
+
 export function getBuildManifestPath(bookDirectory: string): string {
   return `${bookDirectory}/build.json`;
 }
 
 export function getFileName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
+}
+
+/** The extension with its leading dot. */
+export function getExtension(path: string): string {
+  return path.slice(path.lastIndexOf('.'));
 }

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
 import { idSchema } from './project';
+import { MAX_BODY_LENGTH } from '../config/limits';
+
+export const NO_PHRASE_INDEX = -1;
 
 /** One WAV master and the non-destructive edits applied when it is played or encoded. */
 export const takeAudioSchema = z.object({
@@ -11,6 +14,8 @@ export const takeAudioSchema = z.object({
   /** Exclusive. */
   trimEndSample: z.int().nonnegative(),
   gainDb: z.number(),
+  /** Ranges that hold only the sound of a tap, with the extra gain that lowers it to room noise. */
+  thumps: z.array(z.object({ startSample: z.int(), endSample: z.int(), gainDb: z.number() })),
   /** Cleared when the user accepts the take. A `silent` take does not count until then. */
   warning: z.enum(['silent', 'distorted', 'short']).nullable(),
   /** True for the generated silence of a phrase marked "No reading". */
@@ -35,15 +40,13 @@ export const takeSchema = takeAudioSchema.extend({
 export const clipSchema = takeSchema.extend({
   projectId: idSchema,
   /** For a stale clip, the phrase that replaced its words, or `NO_PHRASE_INDEX`. */
-  phraseIndex: z.int().min(-1),
+  phraseIndex: z.int().min(NO_PHRASE_INDEX).max(MAX_BODY_LENGTH),
   filePath: z.string(),
   durationMs: z.int().nonnegative(),
   stale: z.boolean(),
   /** The take that this one replaced, kept for undo. */
   previousTake: takeSchema.nullable(),
 });
-
-export const NO_PHRASE_INDEX = -1;
 
 export type TakeAudio = z.infer<typeof takeAudioSchema>;
 export type TakeWarning = NonNullable<TakeAudio['warning']>;

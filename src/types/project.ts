@@ -34,6 +34,8 @@ export const projectSchema = projectContentSchema.extend({
   comfort: readingComfortSchema,
   createdAt: z.string(),
   updatedAt: z.string(),
+  /** Incremented when the phrases change. The clip list stores the revision it was matched to. */
+  textRevision: z.int().nonnegative(),
   // The remaining fields are derived. They are stored so that Home parses no text.
   status: z.enum(['draft', 'recorded', 'built']),
   builtPath: z.string().nullable(),

@@ -12,6 +12,7 @@ export const settingsSchema = z.object({
   appearance: z.enum(['system', 'light', 'dark']),
   publisher: z.string(),
   smilLayout: z.enum(['single', 'perPhrase']),
+  playbackRate: z.number().min(0.5).max(2),
   keyShortcuts: z.boolean(),
   /** Reader view ignores presses for this long after an accepted one. */
   readerDebounceMs: z.int().nonnegative(),

@@ -19,6 +19,8 @@ export function detectLanguage(content: Pick<ProjectContent, 'title' | 'body'>):
   return latinWordCount > japaneseCount ? 'en' : 'ja';
 }
 
-export function getBookLanguage(content: ProjectContent): Language {
+export function getBookLanguage(
+  content: Pick<ProjectContent, 'title' | 'body' | 'language'>,
+): Language {
   return content.language ?? detectLanguage(content);
 }

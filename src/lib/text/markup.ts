@@ -54,3 +54,24 @@ export function parseMarkup(source: string): MarkupLine {
   appendRun(source.slice(sourceOffset), null, source.length);
   return { baseText, runs, splitOffsets, joinOffsets };
 }
+
+export function formatRuby(base: string, reading: string): string {
+  return `{${base}|${reading}}`;
+}
+
+/** Rewrites plain text and ruby separately. Split and join marks are kept as they are. */
+export function mapMarkup(
+  source: string,
+  mapPlainText: (text: string) => string,
+  mapRuby: (base: string, reading: string) => string,
+): string {
+  let result = '';
+  let offset = 0;
+  for (const match of source.matchAll(MARKUP_PATTERN)) {
+    const [markup, base, reading] = match;
+    result +=
+      mapPlainText(source.slice(offset, match.index)) + (base ? mapRuby(base, reading) : markup);
+    offset = match.index + markup.length;
+  }
+  return result + mapPlainText(source.slice(offset));
+}

@@ -18,3 +18,13 @@ export function toSafeFileName(title: string): string {
   const trimmedName = name.replace(/^[.\s]+|[.\s]+$/g, '') || FALLBACK_NAME;
   return WINDOWS_DEVICE_NAME.test(trimmedName) ? `_${trimmedName}` : trimmedName;
 }
+
+/** Appends a counter until the name is unused. File systems may ignore case and normalisation. */
+export function toUniqueFileName(name: string, existingNames: readonly string[]): string {
+  const toKey = (fileName: string): string => fileName.normalize('NFC').toLowerCase();
+  const existingKeys = new Set(existingNames.map(toKey));
+  let candidate = name;
+  for (let counter = 2; existingKeys.has(toKey(candidate)); counter++)
+    candidate = `${name}-${counter}`;
+  return candidate;
+}
