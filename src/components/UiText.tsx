@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import type { ColorToken } from '../config/colors';
+import {
+  FONT_FAMILIES,
+  LINE_HEIGHT_RATIO,
+  MAX_FONT_SCALE,
+  TYPE_SCALE,
+  type TypeVariant,
+} from '../config/typography';
+import { usePalette } from '../context/AppearanceContext';
+import { containsJapanese } from '../lib/text/language';
+
+interface UiTextProps extends TextProps {
+  readonly children: string;
+  readonly variant?: TypeVariant;
+  readonly color?: ColorToken;
+  readonly isCentered?: boolean;
+}
+
+export function UiText({
+  children,
+  variant = 'small',
+  color = 'text',
+  isCentered,
+  style,
+  ...props
+}: UiTextProps): ReactElement {
+  const palette = usePalette();
+  const { size, weight } = TYPE_SCALE[variant];
+  const textStyle: TextStyle = {
+    color: palette[color],
+    fontFamily: FONT_FAMILIES[containsJapanese(children) ? 'japanese' : 'latin'][weight],
+    fontSize: size,
+    lineHeight: size * LINE_HEIGHT_RATIO,
+    textAlign: isCentered ? 'center' : 'left',
+    flexShrink: 1,
+  };
+  return (
+    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} style={[textStyle, style]}>
+      {children}
+    </Text>
+  );
+}
+
+export function HelpText(props: Omit<UiTextProps, 'variant' | 'color'>): ReactElement {
+  return <UiText {...props} variant="caption" color="textSecondary" />;
+}

@@ -1,0 +1,114 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DraftEditor } from '../../hooks/useDraft';
+import { convertToFullWidth, listHalfWidthCharacters } from '../../lib/editing/fullWidth';
+import { findTextProblems } from '../../lib/editing/textProblems';
+import { canTidyText, tidyTextFields, type TextFields } from '../../lib/editing/tidyText';
+import type { TextRange } from '../../lib/text/markup';
+import { truncateText } from '../../lib/text/truncateText';
+import { Banner } from '../Banner';
+
+interface TextNoticesProps {
+  readonly editor: DraftEditor;
+  readonly onShowRange: (range: TextRange) => void;
+}
+
+/** Offers to tidy or widen the text, and points at markup that needs the user's attention. */
+export function TextNotices({
+  editor: { draft, settledDraft, updateDraft },
+  onShowRange,
+}: TextNoticesProps): ReactElement {
+  const { t } = useTranslation();
+  const [lastTidy, setLastTidy] = useState<{ before: TextFields; after: TextFields } | null>(null);
+  const { title, body } = settledDraft;
+  const isVertical = draft.direction === 'vertical';
+  const canTidy = useMemo(() => canTidyText(body), [body]);
+  const problems = useMemo(() => findTextProblems(body), [body]);
+  const halfWidthCharacters = useMemo(
+    () => (isVertical ? listHalfWidthCharacters(`${title}\n${body}`) : []),
+    [isVertical, title, body],
+  );
+  // Undo is withdrawn once the body is edited, because it would drop those edits.
+  const canUndoTidy = lastTidy?.after.body === draft.body;
+
+  function tidyDraft(): void {
+    const after = tidyTextFields(draft);
+    setLastTidy({ before: draft, after });
+    updateDraft(after);
+  }
+
+  function undoTidy({ before, after }: { before: TextFields; after: TextFields }): void {
+    updateDraft({
+      body: before.body,
+      title: draft.title === after.title ? before.title : draft.title,
+      author: draft.author === after.author ? before.author : draft.author,
+    });
+    setLastTidy(null);
+  }
+
+  return (
+    <>
+      {canUndoTidy ? (
+        <Banner
+          tone="success"
+          testID="editor-tidy-done"
+          message={t('editor.tidy_done')}
+          action={{
+            label: t('common.undo'),
+            testID: 'editor-tidy-undo',
+            onPress: () => undoTidy(lastTidy),
+          }}
+        />
+      ) : (
+        canTidy && (
+          <Banner
+            tone="info"
+            testID="editor-tidy-offer"
+            message={t('editor.tidy_offer')}
+            action={{ label: t('editor.tidy'), testID: 'editor-tidy', onPress: tidyDraft }}
+          />
+        )
+      )}
+      {problems.map((problem) => {
+        const isRuby = problem.kind === 'malformedRuby';
+        const testID = isRuby ? 'editor-ruby-warning' : 'editor-character-warning';
+        return (
+          <Banner
+            key={problem.kind}
+            tone="warning"
+            testID={testID}
+            message={t(isRuby ? 'editor.malformed_ruby' : 'editor.missing_character', {
+              count: problem.count,
+              line: problem.lineNumber,
+              excerpt: problem.excerpt,
+            })}
+            action={{
+              label: t('editor.show_problem'),
+              testID: `${testID}-show`,
+              onPress: () => onShowRange(problem),
+            }}
+          />
+        );
+      })}
+      {halfWidthCharacters.length > 0 && (
+        <Banner
+          tone="warning"
+          testID="editor-half-width-warning"
+          message={t('editor.half_width', {
+            characters: truncateText(halfWidthCharacters.join(' ')),
+          })}
+          action={{
+            label: t('editor.convert_full_width'),
+            testID: 'editor-convert',
+            onPress: () =>
+              updateDraft({
+                title: convertToFullWidth(draft.title),
+                body: convertToFullWidth(draft.body),
+              }),
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { FlatList } from 'react-native';
+
+import { renderPageBlock } from './PageBlockView';
+import type { PageBlock, PageLayout } from '../../lib/typeset/pageLayout';
+
+export interface BlockListHandle {
+  scrollToBlock(index: number, animated: boolean): void;
+}
+
+export interface BlockListProps {
+  readonly ref: Ref<BlockListHandle>;
+  readonly layout: PageLayout;
+  readonly em: number;
+  readonly initialIndex: number;
+  /** Reports the layout's block offset, in ems, that is at the start of the viewport. */
+  readonly onScroll: (blockOffset: number) => void;
+}
+
+export function RowList({ ref, layout, em, initialIndex, onScroll }: BlockListProps): ReactElement {
+  const listRef = useRef<FlashListRef<PageBlock>>(null);
+
+  /** FlashList estimates the rows that it has not drawn, so its offsets drift from the layout's. */
+  function measureDrift(): number {
+    const index = Math.max(0, listRef.current?.getFirstVisibleIndex() ?? 0);
+    return (listRef.current?.getLayout(index)?.y ?? 0) - layout.blocks[index].blockOffset * em;
+  }
+
+  useImperativeHandle(ref, () => ({
+    scrollToBlock: (index, animated) => {
+      // An animated target is near, and so measured. scrollToIndex renders five times to find one.
+      if (animated)
+        listRef.current?.scrollToOffset({
+          offset: layout.blocks[index].blockOffset * em + measureDrift(),
+          animated,
+        });
+      else void listRef.current?.scrollToIndex({ index, animated });
+    },
+  }));
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="recording-page"
+      data={layout.blocks}
+      renderItem={renderPageBlock}
+      keyExtractor={getBlockKey}
+      getItemType={getBlockType}
+      initialScrollIndex={initialIndex || undefined}
+      tabIndex={-1}
+      onScroll={({ nativeEvent }) => onScroll((nativeEvent.contentOffset.y - measureDrift()) / em)}
+    />
+  );
+}
+
+/** A FlatList, because FlashList cannot run from right to left and still scroll exactly. */
+export function ColumnList({
+  ref,
+  layout,
+  em,
+  initialIndex,
+  onScroll,
+}: BlockListProps): ReactElement {
+  const listRef = useRef<FlatList<PageBlock>>(null);
+  const { blocks } = layout;
+  useImperativeHandle(ref, () => ({
+    scrollToBlock: (index, animated) => listRef.current?.scrollToIndex({ index, animated }),
+  }));
+
+  return (
+    <FlatList
+      ref={listRef}
+      testID="recording-page"
+      horizontal
+      inverted
+      data={blocks}
+      renderItem={renderPageBlock}
+      keyExtractor={getBlockKey}
+      getItemLayout={(_, index) => ({
+        index,
+        offset: blocks[index].blockOffset * em,
+        length: blocks[index].blockSize * em,
+      })}
+      initialScrollIndex={initialIndex}
+      initialNumToRender={Math.ceil(layout.viewportBlockSize / layout.metrics.pitch)}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      // Clipping ignores transforms, so it would hide the wrong columns of an inverted list.
+      removeClippedSubviews={false}
+      scrollEventThrottle={16}
+      tabIndex={-1}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.x / em)}
+    />
+  );
+}
+
+function getBlockKey(_block: PageBlock, index: number): string {
+  return String(index);
+}
+
+/** FlashList estimates sizes per type, and every line has the same size. */
+function getBlockType(block: PageBlock): string {
+  return block.media?.id ?? 'line';
+}

@@ -1,0 +1,142 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { GlyphRunText } from './GlyphRunText';
+import { toBoxStyle } from './pageAxes';
+import { PAGE_MARGIN, usePage, type Page } from './PageContext';
+import { PhraseMarker } from './PhraseMarker';
+import { MAX_LISTED_PHRASE_LENGTH } from '../../config/limits';
+import { useStoreValue } from '../../hooks/useStore';
+import { truncateText } from '../../lib/text/truncateText';
+import type { LinePiece } from '../../lib/typeset/linePieces';
+import { joinLabel, Touchable } from '../Touchable';
+
+// In ems.
+const HIGHLIGHT_PADDING = 0.12;
+const HIGHLIGHT_RADIUS = 0.18;
+
+interface PieceProps {
+  readonly piece: LinePiece;
+}
+
+/** Indents, word spaces and lines of bare punctuation. */
+export function UnspokenPiece({ piece }: PieceProps): ReactElement {
+  const page = usePage();
+  return (
+    <View style={positionPiece(page, piece)}>
+      <Glyphs piece={piece} color={page.inkPalette.text} />
+    </View>
+  );
+}
+
+/** Every piece of a phrase takes a press, but only the first is exposed to assistive technology. */
+export function PhrasePiece({
+  piece,
+  phraseIndex,
+}: PieceProps & { readonly phraseIndex: number }): ReactElement {
+  const { t } = useTranslation();
+  const page = usePage();
+  const status = useStoreValue(
+    page.snapshot,
+    (snapshot) => snapshot.phraseStatuses[phraseIndex] ?? 'missing',
+  );
+  const cursorKind = useStoreValue(page.transport.cursor, (cursor) =>
+    cursor?.phraseIndex === phraseIndex ? cursor.kind : null,
+  );
+  const isPressed = useStoreValue(page.pressedPhraseIndex, (index) => index === phraseIndex);
+  const text = truncateText(page.phrases[phraseIndex].text, MAX_LISTED_PHRASE_LENGTH);
+  const { isPhraseStart } = piece;
+
+  return (
+    <Touchable
+      label={joinLabel(
+        text,
+        page.showsMarkers ? t(`phrase.status_${status}`) : null,
+        cursorKind && t('phrase.current'),
+      )}
+      testID={`recording-${isPhraseStart ? 'phrase' : 'continuation'}-${phraseIndex}`}
+      aria-hidden={!isPhraseStart}
+      disabled={!page.isInteractive}
+      accessibilityActions={
+        page.isInteractive ? [{ name: 'openMenu', label: t('phrase.menu') }] : []
+      }
+      onAccessibilityAction={() => page.onOpenPhraseMenu(phraseIndex)}
+      onPressIn={() => page.pressedPhraseIndex.setState(phraseIndex)}
+      onPressOut={() => page.pressedPhraseIndex.setState(null)}
+      onPress={() => page.onPressPhrase(phraseIndex)}
+      style={[styles.phrase, positionPiece(page, piece), { outlineColor: page.inkPalette.primary }]}
+    >
+      {(cursorKind || isPressed) && <Highlight piece={piece} isActive={cursorKind === 'active'} />}
+      <Glyphs
+        piece={piece}
+        color={page.inkPalette[cursorKind === 'active' ? 'highlightText' : 'text']}
+      />
+      {isPhraseStart && page.showsMarkers && status !== 'missing' && (
+        <PhraseMarker phraseIndex={phraseIndex} status={status} />
+      )}
+    </Touchable>
+  );
+}
+
+function Highlight({ piece, isActive }: PieceProps & { readonly isActive: boolean }): ReactElement {
+  const { axes, em, layout, inkPalette } = usePage();
+  const { rubyStart, baseStart, rubySize } = layout.metrics;
+  const blockOffset = Math.max(
+    0,
+    (rubySize > 0 && layout.text.rubyGroups.size > 0 ? rubyStart : baseStart - HIGHLIGHT_PADDING) -
+      HIGHLIGHT_PADDING,
+  );
+  const box = {
+    inlineOffset: 0,
+    inlineSize: piece.inlineSize,
+    blockOffset,
+    blockSize: baseStart + 1 + 2 * HIGHLIGHT_PADDING - blockOffset,
+  };
+  return (
+    <View
+      testID={isActive ? `recording-highlight-${piece.phraseIndex}` : undefined}
+      style={[
+        toBoxStyle(axes, em, box),
+        styles.highlight,
+        {
+          borderRadius: HIGHLIGHT_RADIUS * em,
+          borderColor: inkPalette[isActive ? 'highlightEdge' : 'primary'],
+          backgroundColor: inkPalette[isActive ? 'highlight' : 'tint'],
+        },
+      ]}
+    />
+  );
+}
+
+function Glyphs({ piece, color }: PieceProps & { readonly color: string }): ReactElement {
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.glyphs]}>
+      {piece.runs.map(
+        (run, index) =>
+          !run.glyphs[0].isSpace && (
+            <GlyphRunText key={index} run={run} color={color} isBold={piece.phraseIndex === 0} />
+          ),
+      )}
+    </View>
+  );
+}
+
+function positionPiece(
+  { axes, em, layout }: Page,
+  { inlineOffset, inlineSize }: LinePiece,
+): ViewStyle {
+  return toBoxStyle(axes, em, {
+    inlineOffset: inlineOffset + PAGE_MARGIN / em,
+    inlineSize,
+    blockOffset: 0,
+    blockSize: layout.metrics.pitch,
+  });
+}
+
+const styles = StyleSheet.create({
+  // A phrase is as large as its text, and keeps its contrast while pressed or disabled.
+  phrase: { minWidth: 0, minHeight: 0, opacity: 1, borderRadius: 4, outlineOffset: -1 },
+  highlight: { borderWidth: 1 },
+  glyphs: { pointerEvents: 'none' },
+});

@@ -1,0 +1,68 @@
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+
+import { ColumnList, RowList, type BlockListHandle } from './BlockLists';
+import { useReduceMotion } from '../../context/AppearanceContext';
+import { findScrollTarget, type ReadingPosition } from '../../lib/typeset/autoScroll';
+import type { PageLayout } from '../../lib/typeset/pageLayout';
+import type { Transport } from '../../services/recording/transport';
+
+interface PageScrollerProps {
+  readonly layout: PageLayout;
+  readonly em: number;
+  readonly cursor: Transport['cursor'];
+  readonly position: ReadingPosition;
+}
+
+/** The virtualised lines of one layout, scrolled to follow the cursor. Remount it for a new layout. */
+export const PageScroller = memo(function PageScroller({
+  layout,
+  em,
+  cursor,
+  position,
+}: PageScrollerProps): ReactElement {
+  const reducesMotion = useReduceMotion();
+  const [initialIndex] = useState(() =>
+    position.findInitialBlock(layout, cursor.getState()?.phraseIndex),
+  );
+  const listRef = useRef<BlockListHandle>(null);
+  const scrollOffsetRef = useRef(layout.blocks[initialIndex].blockOffset);
+  const BlockList = layout.direction === 'vertical' ? ColumnList : RowList;
+
+  useEffect(() => {
+    let frame = 0;
+    function followCursor(): void {
+      const phraseIndex = cursor.getState()?.phraseIndex;
+      const index =
+        phraseIndex === undefined
+          ? null
+          : findScrollTarget(layout, phraseIndex, scrollOffsetRef.current);
+      if (index === null) return;
+      const isNear =
+        Math.abs(layout.blocks[index].blockOffset - scrollOffsetRef.current) <=
+        layout.viewportBlockSize;
+      listRef.current?.scrollToBlock(index, isNear && !reducesMotion);
+    }
+    // Deferred so that the highlight is drawn first.
+    const unsubscribe = cursor.subscribe(() => {
+      cancelAnimationFrame(frame);
+      frame = requestAnimationFrame(followCursor);
+    });
+    return () => {
+      unsubscribe();
+      cancelAnimationFrame(frame);
+    };
+  }, [cursor, layout, reducesMotion]);
+
+  return (
+    <BlockList
+      ref={listRef}
+      layout={layout}
+      em={em}
+      initialIndex={initialIndex}
+      onScroll={(blockOffset) => {
+        scrollOffsetRef.current = blockOffset;
+        position.recordScroll(layout, blockOffset);
+      }}
+    />
+  );
+});

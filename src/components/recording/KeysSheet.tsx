@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StudioProps } from '../../hooks/useStudio';
+import { Badge } from '../Badge';
+import { Card, Row } from '../Layout';
+import { InputSettings } from '../settings/InputSettings';
+import { Sheet } from '../Sheet';
+import { UiText } from '../UiText';
+
+const KEYS = ['space', 'enter', 'digit1', 'tab'] as const;
+
+export function KeysSheet({ studio }: StudioProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('keys.title')} testID="keys" onClose={studio.closeSheet}>
+      <Card>
+        {KEYS.map((key) => (
+          <Row key={key} wraps>
+            <Badge tone="info" label={t(`keys.${key}`)} />
+            <UiText>{t(`keys.${key}_action`)}</UiText>
+          </Row>
+        ))}
+      </Card>
+      <InputSettings testID="keys" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../config/spacing';
+import { useServices, useSettings } from '../../context/ServicesContext';
+import { useAction } from '../../hooks/useAction';
+import type { StudioProps } from '../../hooks/useStudio';
+import { useUpdateSettings } from '../../hooks/useUpdateSettings';
+import { Banner } from '../Banner';
+import { Toolbar, ToolButton } from '../Toolbar';
+
+interface StudioToolsProps extends StudioProps {
+  readonly onEditText: () => void;
+  readonly onEnterReaderView: () => void;
+}
+
+/** The toolbar and the notices above the page. */
+export function StudioTools({
+  studio,
+  onEditText,
+  onEnterReaderView,
+}: StudioToolsProps): ReactElement {
+  const { t } = useTranslation();
+  const { environment } = useServices().device;
+  const { hasSeenRecordingIntro } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const runAction = useAction();
+  const { isReading, openSheet, transport, canRecord } = studio;
+  return (
+    <View style={styles.tools}>
+      <Toolbar>
+        <ToolButton
+          icon="create-outline"
+          label={t('recording.edit_text')}
+          testID="recording-edit"
+          disabled={isReading}
+          onPress={onEditText}
+        />
+        <ToolButton
+          icon="text-outline"
+          label={t('display.title')}
+          testID="recording-display"
+          disabled={isReading}
+          onPress={() => openSheet({ name: 'display' })}
+        />
+        <ToolButton
+          icon="options-outline"
+          label={t('recording.phrase')}
+          spokenLabel={t('phrase.menu')}
+          testID="recording-options"
+          disabled={isReading || studio.mode === 'assessment'}
+          onPress={() =>
+            openSheet({
+              name: 'phrase',
+              phraseIndex: transport.cursor.getState()?.phraseIndex ?? 0,
+            })
+          }
+        />
+        <ToolButton
+          icon="happy-outline"
+          label={t('reader.open')}
+          spokenLabel={t('reader.open_spoken')}
+          testID="recording-reader"
+          disabled={isReading || !canRecord}
+          onPress={onEnterReaderView}
+        />
+        <ToolButton
+          icon="ellipsis-horizontal-circle-outline"
+          label={t('more.title')}
+          testID="recording-more"
+          disabled={isReading}
+          onPress={() => openSheet({ name: 'more' })}
+        />
+      </Toolbar>
+      {!canRecord && (
+        <Banner
+          tone="error"
+          testID="recording-microphone-denied"
+          message={t('errors.microphone_denied.message')}
+          action={{
+            label: t('common.open_settings'),
+            testID: 'recording-open-settings',
+            onPress: () => void runAction(() => environment.openSystemSettings()),
+          }}
+        />
+      )}
+      {canRecord && !hasSeenRecordingIntro && studio.mode === 'authoring' && (
+        <Banner
+          tone="info"
+          testID="recording-intro"
+          message={t('recording.intro')}
+          action={{
+            label: t('common.ok'),
+            testID: 'recording-intro-dismiss',
+            onPress: () => updateSettings({ hasSeenRecordingIntro: true }),
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tools: { gap: SPACE.xs, paddingVertical: SPACE.xs } });

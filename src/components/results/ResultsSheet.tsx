@@ -1,0 +1,118 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ResultFigures } from './ResultFigures';
+import { ResultRowView } from './ResultRowView';
+import { ResultsTools } from './ResultsTools';
+import { SPACE } from '../../config/spacing';
+import type { ReadingResults } from '../../hooks/useAssessment';
+import type { StudioProps } from '../../hooks/useStudio';
+import { measurePhrases } from '../../lib/assessment/readingMetrics';
+import { createResultsView } from '../../lib/assessment/resultsView';
+import { getBookLanguage } from '../../lib/text/language';
+import type { Miscue } from '../../types/assessment';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Sheet } from '../Sheet';
+import { HelpText } from '../UiText';
+
+// The footer opens under the finger that was tapping Record. One tap too many must not hit Discard.
+const STRAY_TAP_GUARD_MS = 900;
+
+export function ResultsSheet({
+  studio,
+  results,
+}: StudioProps & { readonly results: ReadingResults }): ReactElement {
+  const { t } = useTranslation();
+  const { assessment, snapshot, closeSheet } = studio;
+  const { phrases } = snapshot.text;
+  const { session, miscues, earlierDurations } = results;
+  const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
+  const [isGuarded, setIsGuarded] = useState(true);
+  const language = getBookLanguage(snapshot.project);
+  const measures = useMemo(() => measurePhrases(session, phrases), [session, phrases]);
+  const view = useMemo(
+    () =>
+      createResultsView(
+        { session, measures, phraseCount: phrases.length, language, miscues, earlierDurations },
+        t,
+      ),
+    [session, measures, phrases, language, miscues, earlierDurations, t],
+  );
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsGuarded(false), STRAY_TAP_GUARD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  function markPhrase(phraseIndex: number, miscue: Miscue | 'none'): void {
+    const nextMiscues = new Map(miscues);
+    if (miscue === 'none') nextMiscues.delete(phraseIndex);
+    else nextMiscues.set(phraseIndex, miscue);
+    assessment.updateResults({ miscues: nextMiscues });
+  }
+
+  function discardResults(): void {
+    closeSheet();
+    assessment.discardResults();
+  }
+
+  return (
+    <Sheet
+      title={t('results.title')}
+      testID="results"
+      contentKind="list"
+      onClose={closeSheet}
+      footer={
+        <>
+          <Button
+            grows
+            icon="share-outline"
+            label={t('results.export')}
+            testID="results-export"
+            onPress={() => void assessment.exportCsv()}
+          />
+          <Button
+            variant="outline"
+            label={t('common.discard')}
+            testID="results-discard"
+            disabled={isGuarded}
+            onPress={discardResults}
+          />
+        </>
+      }
+    >
+      <FlashList
+        data={measures}
+        tabIndex={-1}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {view.partialNotice !== null && (
+              <Banner tone="warning" testID="results-partial" message={view.partialNotice} />
+            )}
+            <ResultFigures view={view} />
+            <ResultsTools studio={studio} results={results} view={view} />
+            <HelpText>{t('results.rows_help')}</HelpText>
+          </View>
+        }
+        ListFooterComponent={<HelpText style={styles.footer}>{t('results.method_note')}</HelpText>}
+        renderItem={({ index }) => (
+          <ResultRowView
+            row={view.getRow(index)}
+            isExpanded={index === expandedIndex}
+            onToggle={() => setExpandedIndex(index === expandedIndex ? null : index)}
+            onMark={(miscue) => markPhrase(index, miscue)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  footer: { padding: SPACE.lg },
+});

@@ -1,0 +1,124 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useAction } from './useAction';
+import { useAssessment, type Assessment } from './useAssessment';
+import { useNarration, type Narration } from './useNarration';
+import { useStore } from './useStore';
+import { useServices } from '../context/ServicesContext';
+import { startBackgroundEncoding } from '../services/audio/backgroundEncoder';
+import type { OpenProject, ProjectDisplay } from '../services/projects/openProject';
+import type { ProjectSnapshot } from '../services/projects/types';
+import {
+  isReadingActive,
+  Transport,
+  type TransportActivity,
+} from '../services/recording/transport';
+
+export const STUDIO_MODES = ['authoring', 'assessment'] as const;
+export type StudioMode = (typeof STUDIO_MODES)[number];
+
+export type StudioSheet =
+  | { readonly name: 'display' | 'more' | 'review' | 'keys' | 'built' | 'share' | 'results' }
+  | { readonly name: 'phrase' | 'waveform'; readonly phraseIndex: number };
+
+/** The state of the Recording screen that its parts share. */
+export interface Studio {
+  readonly project: OpenProject;
+  readonly snapshot: ProjectSnapshot;
+  readonly transport: Transport;
+  readonly activity: TransportActivity;
+  /** A recording or a timed reading is under way. */
+  readonly isReading: boolean;
+  readonly narration: Narration;
+  readonly assessment: Assessment;
+  readonly mode: StudioMode;
+  readonly switchMode: (mode: StudioMode) => Promise<void>;
+  readonly display: ProjectDisplay;
+  readonly updateDisplay: (display: ProjectDisplay) => void;
+  readonly sheet: StudioSheet | null;
+  readonly openSheet: (sheet: StudioSheet) => void;
+  readonly closeSheet: () => void;
+  readonly canRecord: boolean;
+  /** Starts a reading, or moves it on to the next phrase. */
+  readonly pressRecord: (timeMs: number) => void;
+}
+
+export interface StudioProps {
+  readonly studio: Studio;
+}
+
+export function useStudio(project: OpenProject): Studio {
+  const { device, mp3Cache } = useServices();
+  const isFocused = useIsFocused();
+  const runAction = useAction();
+  const snapshot = useStore(project.snapshot);
+  const [transport] = useState(() => new Transport(device, project));
+  const [mode, setMode] = useState<StudioMode>('authoring');
+  const [sheet, setSheet] = useState<StudioSheet | null>(null);
+  const [display, setDisplay] = useState<ProjectDisplay>({
+    fontSize: snapshot.project.fontSize,
+    comfort: snapshot.project.comfort,
+  });
+  const activity = useStore(transport.activity);
+  const narration = useNarration(project, transport);
+  const assessment = useAssessment(project, transport, () => setSheet({ name: 'results' }));
+  const isReading = isReadingActive(activity);
+  const canRecord = mode === 'assessment' || !narration.isMicrophoneDenied;
+  // Encoding delays key events, which carry no timestamp, so it pauses throughout an assessment.
+  const isEncoding = isFocused && mode === 'authoring';
+
+  useEffect(
+    () => (isEncoding ? startBackgroundEncoding(device.files, mp3Cache, project) : undefined),
+    [device, mp3Cache, project, isEncoding],
+  );
+  useEffect(() => () => transport.stopActivity(), [transport]);
+
+  async function startReading(timeMs: number): Promise<void> {
+    if (mode === 'authoring') {
+      await narration.recordPhrases(await narration.choosePhrasesToRecord());
+    } else if (assessment.results) {
+      // The clock must not start with a dialog's button, so the user presses Record once more.
+      await assessment.releaseResults();
+    } else if (await assessment.timeReading(timeMs)) {
+      setSheet({ name: 'results' });
+    }
+  }
+
+  return {
+    project,
+    snapshot,
+    transport,
+    activity,
+    isReading,
+    narration,
+    assessment,
+    mode,
+    switchMode: async (nextMode) => {
+      transport.selectPhrase(null);
+      if (await assessment.releaseResults()) setMode(nextMode);
+    },
+    display,
+    updateDisplay: (nextDisplay) => {
+      setDisplay(nextDisplay);
+      void runAction(() => project.updateDisplay(nextDisplay));
+    },
+    sheet,
+    openSheet: (nextSheet) => {
+      if ('phraseIndex' in nextSheet) transport.selectPhrase(nextSheet.phraseIndex);
+      transport.stopPlayback();
+      setSheet(nextSheet);
+    },
+    closeSheet: () => {
+      transport.stopPlayback();
+      setSheet(null);
+    },
+    canRecord,
+    pressRecord: (timeMs) => {
+      if (!canRecord) return;
+      if (isReadingActive(transport.activity.getState())) transport.advancePhrase(timeMs);
+      else void startReading(timeMs);
+      device.haptics.playTap();
+    },
+  };
+}
