@@ -8,6 +8,11 @@ export function createBrowserAccessibility(): Accessibility {
     'position: fixed; top: 0; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%)';
   document.body.append(liveRegion);
 
+  // A click focuses a control here but not on a phone, where only a keyboard shows the focus mark.
+  const focusStyle = document.createElement('style');
+  focusStyle.textContent = ':focus:not(:focus-visible) { outline: none !important }';
+  document.head.append(focusStyle);
+
   return {
     // A new text node is announced even when it repeats the previous message.
     announceMessage: (message) => liveRegion.replaceChildren(message),

@@ -61,6 +61,8 @@ export function Touchable({
   const claimReturnFocus = useReturnFocus(viewRef);
   const [isFocused, setIsFocused] = useState(false);
   const isFocusable = !useIsCovered() && !props.disabled && !props['aria-hidden'];
+  // A control that is disabled while it has the focus gets no blur event.
+  if (isFocused && props.disabled) setIsFocused(false);
 
   function handleFocusChange(hasFocus: boolean): void {
     if (hasFocus) claimReturnFocus();

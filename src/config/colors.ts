@@ -37,7 +37,6 @@ export const LIGHT_PALETTE = {
   danger: '#C62828',
   onDanger: '#FFFFFF',
   done: '#047857',
-  onDone: '#FFFFFF',
   inputEdge: '#7C8798',
 };
 
@@ -69,7 +68,6 @@ export const DARK_PALETTE: Palette = {
   danger: '#FF6B6B',
   onDanger: '#0F172A',
   done: '#10B981',
-  onDone: '#0F172A',
   inputEdge: '#8594AA',
 };
 

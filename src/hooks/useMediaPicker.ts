@@ -26,6 +26,8 @@ export function useMediaPicker({ draft, updateDraft }: DraftEditor): {
 
   async function pickAndAppend(): Promise<void> {
     setIsPicking(true);
+    // Stores the draft, so that a crash cannot leave a picked file that nothing refers to.
+    updateDraft({});
     try {
       const item = await pickMediaItem(device, draft);
       if (item) appendItem(item);

@@ -5,6 +5,7 @@ import { useAction } from './useAction';
 import { useAsyncValue } from './useAsyncValue';
 import { useConfirmation } from './useConfirmation';
 import { useServices } from '../context/ServicesContext';
+import { ignoreError } from '../lib/async';
 import { createRange } from '../lib/math';
 import type { OpenProject } from '../services/projects/openProject';
 import type { Transport } from '../services/recording/transport';
@@ -59,8 +60,11 @@ export function useNarration(project: OpenProject, transport: Transport): Narrat
         transport.recordPhrases(phraseIndices).finally(reloadPermission),
       );
       const { recordedCount, phraseCount } = project.snapshot.getState().project;
-      if (isComplete)
-        device.accessibility.announceMessage(t('book.progress', { recordedCount, phraseCount }));
+      if (!isComplete) return;
+      device.accessibility.announceMessage(t('book.progress', { recordedCount, phraseCount }));
+      if (recordedCount > 1 && !settings.state.getState().hasSeenRecordingIntro) {
+        await settings.updateSettings({ hasSeenRecordingIntro: true }).catch(ignoreError);
+      }
     },
     playPhrase: (phraseIndex) => void playPhrases(phraseIndex, phraseIndex + 1),
     playOnward: async () => {

@@ -79,7 +79,7 @@ export function TextNotices({
             tone="warning"
             testID={testID}
             message={t(isRuby ? 'editor.malformed_ruby' : 'editor.missing_character', {
-              count: problem.count,
+              count: problem.occurrenceCount,
               line: problem.lineNumber,
               excerpt: problem.excerpt,
             })}

@@ -116,7 +116,13 @@ export function ReadingPage({
   }
 
   return (
-    <Card style={[styles.paper, { backgroundColor: paper?.background ?? palette.card }]}>
+    <Card
+      style={[
+        styles.paper,
+        styles[direction],
+        { backgroundColor: paper?.background ?? palette.card },
+      ]}
+    >
       <GestureDetector gesture={phrasePress.longPress} touchAction="manipulation">
         <View collapsable={false} onLayout={handleLayout} style={styles.viewport}>
           {page && (
@@ -138,5 +144,7 @@ export function ReadingPage({
 
 const styles = StyleSheet.create({
   paper: { flex: 1, padding: SPACE.xs, overflow: 'hidden' },
+  horizontal: { paddingTop: SPACE.md },
+  vertical: { paddingRight: SPACE.md },
   viewport: { flex: 1 },
 });

@@ -16,6 +16,7 @@ import type { Miscue } from '../../types/assessment';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
+import { TextField } from '../TextField';
 import { HelpText } from '../UiText';
 
 // The footer opens under the finger that was tapping Record. One tap too many must not hit Discard.
@@ -67,6 +68,7 @@ export function ResultsSheet({
       onClose={closeSheet}
       footer={
         <>
+          <ResultsTools studio={studio} results={results} view={view} />
           <Button
             grows
             icon="share-outline"
@@ -94,7 +96,14 @@ export function ResultsSheet({
               <Banner tone="warning" testID="results-partial" message={view.partialNotice} />
             )}
             <ResultFigures view={view} />
-            <ResultsTools studio={studio} results={results} view={view} />
+            <TextField
+              label={t('results.reader_code')}
+              placeholder={t('results.reader_code_placeholder')}
+              testID="results-reader-code"
+              autoCorrect={false}
+              value={results.readerCode}
+              onChangeText={(readerCode) => assessment.updateResults({ readerCode })}
+            />
             <HelpText>{t('results.rows_help')}</HelpText>
           </View>
         }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
@@ -9,16 +10,14 @@ import type { ResultsView } from '../../lib/assessment/resultsView';
 import { getResultBaseName } from '../../lib/assessment/writeCsv';
 import { writeReport } from '../../lib/assessment/writeReport';
 import { pickEarlierReading } from '../../services/assessmentFiles';
-import { Button } from '../Button';
-import { Row } from '../Layout';
-import { TextField } from '../TextField';
+import { Toolbar, ToolButton } from '../Toolbar';
 
 interface ResultsToolsProps extends StudioProps {
   readonly results: ReadingResults;
   readonly view: ResultsView;
 }
 
-/** The reader code, the report and the comparison. */
+/** The report and the comparison. */
 export function ResultsTools({
   studio: { snapshot, assessment },
   results,
@@ -49,29 +48,15 @@ export function ResultsTools({
   }
 
   return (
-    <>
-      <TextField
-        label={t('results.reader_code')}
-        placeholder={t('results.reader_code_placeholder')}
-        testID="results-reader-code"
-        autoCorrect={false}
-        value={results.readerCode}
-        onChangeText={(readerCode) => assessment.updateResults({ readerCode })}
-      />
-      <Row wraps>
-        <Button
-          grows
-          isCompact
-          variant="secondary"
+    <View style={styles.tools}>
+      <Toolbar>
+        <ToolButton
           icon="print-outline"
           label={t('results.print')}
           testID="results-print"
           onPress={() => void runAction(() => device.printer.printHtml(createReport()))}
         />
-        <Button
-          grows
-          isCompact
-          variant="secondary"
+        <ToolButton
           icon="document-outline"
           label={t('results.share_report')}
           testID="results-share-report"
@@ -81,16 +66,16 @@ export function ResultsTools({
             )
           }
         />
-        <Button
-          grows
-          isCompact
-          variant="secondary"
+        <ToolButton
           icon="git-compare-outline"
           label={t('results.compare')}
+          spokenLabel={t('results.compare_spoken')}
           testID="results-compare"
           onPress={() => void runAction(compareReadings)}
         />
-      </Row>
-    </>
+      </Toolbar>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ tools: { width: '100%' } });

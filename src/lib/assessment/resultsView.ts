@@ -66,15 +66,9 @@ export function createResultsView(input: ResultsInput, t: TFunction): ResultsVie
       label: t('results.total_time'),
       value: t('units.milliseconds', { value: summary.totalMs }),
     },
-    {
-      id: 'phrases',
-      label: t('results.phrases_read'),
-      value: `${measures.length} / ${phraseCount}`,
-    },
-    { id: 'marks', label: t('results.marked_phrases'), value: String(miscues.size) },
   ];
   if (summary.moraePerMinute !== null) {
-    figures.splice(1, 0, {
+    figures.push({
       id: 'morae',
       label: t('results.morae_per_minute'),
       value: formatRate(summary.moraePerMinute),

@@ -2,47 +2,34 @@ import { MISSING_CHARACTER } from './aozora';
 import { MARKUP_PATTERN, type TextRange } from '../text/markup';
 import { alignToCodePoint } from '../text/truncateText';
 
-// Valid markup is matched first, so that only stray braces reach the later alternatives.
-const PROBLEM_PATTERN = new RegExp(
-  `${MARKUP_PATTERN.source}|(\\{[^{}\\n]{0,20}\\}?|\\}|${MISSING_CHARACTER})`,
-  'gu',
-);
-const PROBLEM_GROUP = 3;
+// A match is a problem if its last group is set. Valid markup is matched first, to pass over it.
+const PROBLEM_PATTERNS = {
+  malformedRuby: new RegExp(`${MARKUP_PATTERN.source}|(\\{[^{}\\n]{0,20}\\}?|\\})`, 'gu'),
+  missingCharacter: new RegExp(`(${MISSING_CHARACTER})`, 'g'),
+};
 const CONTEXT_LENGTH = 6;
 
+/** The first occurrence of one kind of problem. */
 export interface TextProblem extends TextRange {
-  readonly kind: 'malformedRuby' | 'missingCharacter';
-  /** How often this kind occurs. The other fields describe its first occurrence. */
-  count: number;
+  readonly kind: keyof typeof PROBLEM_PATTERNS;
+  readonly occurrenceCount: number;
   readonly lineNumber: number;
   readonly excerpt: string;
 }
 
-/** At most one problem of each kind. */
 export function findTextProblems(body: string): TextProblem[] {
-  const problems = new Map<TextProblem['kind'], TextProblem>();
-  for (const match of body.matchAll(PROBLEM_PATTERN)) {
-    if (!match[PROBLEM_GROUP]) continue;
-    const kind = match[0] === MISSING_CHARACTER ? 'missingCharacter' : 'malformedRuby';
-    const problem = problems.get(kind);
-    if (problem) {
-      problem.count++;
-      continue;
-    }
-    const lines = body.slice(0, match.index).split('\n');
-    const linePrefix = lines[lines.length - 1];
-    const context = linePrefix.slice(
-      alignToCodePoint(linePrefix, Math.max(0, linePrefix.length - CONTEXT_LENGTH)),
-    );
-    const end = match.index + match[0].length;
-    problems.set(kind, {
-      kind,
-      count: 1,
-      start: match.index,
-      end,
-      lineNumber: lines.length,
-      excerpt: context + match[0],
-    });
-  }
-  return [...problems.values()];
+  return [findProblem(body, 'malformedRuby'), findProblem(body, 'missingCharacter')].filter(
+    (problem) => problem !== null,
+  );
+}
+
+function findProblem(body: string, kind: TextProblem['kind']): TextProblem | null {
+  const matches = [...body.matchAll(PROBLEM_PATTERNS[kind])].filter((match) => match.at(-1));
+  if (matches.length === 0) return null;
+  const start = matches[0].index;
+  const end = start + matches[0][0].length;
+  const lines = body.slice(0, start).split('\n');
+  const contextLength = Math.min(CONTEXT_LENGTH, lines[lines.length - 1].length);
+  const excerpt = body.slice(alignToCodePoint(body, start - contextLength), end);
+  return { kind, occurrenceCount: matches.length, start, end, lineNumber: lines.length, excerpt };
 }

@@ -47,7 +47,11 @@ function hasJoinMark(line: MarkupLine, gapStart: number, gapEnd: number): boolea
 
 /** Returns the offsets at which a piece ends, ascending, with the end of the line last. */
 function findBoundaries(line: MarkupLine, options: SplitOptions): number[] {
-  const offsets = [...findDelimiterBoundaries(line.baseText, options), ...line.splitOffsets];
+  const offsets = [
+    ...findDelimiterBoundaries(line.baseText, options),
+    ...line.splitOffsets,
+    ...line.joinOffsets,
+  ];
   offsets.sort((left, right) => left - right);
 
   const boundaries: number[] = [];

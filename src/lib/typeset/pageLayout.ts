@@ -7,7 +7,7 @@ import { findFirstIndex, sumBy } from '../math';
 // Lengths are in ems and along two axes, so that one layout serves both directions: `inline` runs
 // along a line, and `block` from one line to the next.
 
-const MAX_MEDIA_SHARE_OF_VIEWPORT = 0.6;
+const MAX_MEDIA_SHARE_OF_VIEWPORT = 0.7;
 
 export interface PageOptions {
   readonly direction: Direction;

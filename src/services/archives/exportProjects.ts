@@ -33,7 +33,9 @@ export async function exportProjects(
     const entries: BookFile[] = [{ name: ARCHIVE_MANIFEST_NAME, text: JSON.stringify(manifest) }];
     for (const [index, { id }] of summaries.entries()) {
       await checkpoint();
-      const { project, media, clips } = (await library.openProject(id)).snapshot.getState();
+      const openProject = await library.openProject(id);
+      await openProject.dropClipsWithoutMaster();
+      const { project, media, clips } = openProject.snapshot.getState();
       const data = { project, media, clips };
       const directory = getProjectEntryDirectory(index);
       entries.push({ name: `${directory}/${PROJECT_DATA_NAME}`, text: JSON.stringify(data) });

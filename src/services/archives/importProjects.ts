@@ -15,7 +15,7 @@ import { ignoreError } from '../../lib/async';
 import { CodedError, throwIfCancelled } from '../../lib/errors';
 import { parseJson } from '../../lib/json';
 import { sumBy } from '../../lib/math';
-import { getTempPath } from '../../lib/paths';
+import { getMasterPath, getTempPath } from '../../lib/paths';
 import { concatBytes } from '../../lib/typedArrays';
 import type { AppServices } from '../appServices';
 import type { FileStore } from '../device/storage';
@@ -86,12 +86,15 @@ async function readProjectCount(archive: Archive): Promise<number> {
 }
 
 async function readProjectData(archive: Archive, projectIndex: number): Promise<ProjectData> {
-  const json = await readTextEntry(
-    archive,
-    `${getProjectEntryDirectory(projectIndex)}/${PROJECT_DATA_NAME}`,
+  const directory = getProjectEntryDirectory(projectIndex);
+  const data = parseJson(
+    await readTextEntry(archive, `${directory}/${PROJECT_DATA_NAME}`),
+    archivedProjectSchema,
   );
-  const data = parseJson(json, archivedProjectSchema);
-  if (!data) throw new CodedError('import_damaged');
+  const hasEveryMaster = data?.clips.every((clip) =>
+    archive.entries.has(getMasterPath(directory, clip.takeId)),
+  );
+  if (!data || !hasEveryMaster) throw new CodedError('import_damaged');
   return data;
 }
 

@@ -29,6 +29,7 @@ export async function playClips(
   { files, crypto, audioPlayer }: Pick<DeviceServices, 'files' | 'crypto' | 'audioPlayer'>,
   { clips, rate, signal, onClipStart }: PlaybackRequest,
 ): Promise<void> {
+  if (signal.aborted) return;
   const directory = getTempPath(crypto.createUuid());
   const getPath = (clipIndex: number): string => `${directory}/${clipIndex}.wav`;
   const enqueue = createSerialQueue();
