@@ -1,0 +1,98 @@
+import {
+  clickControls,
+  expect,
+  expectDots,
+  getHighlight,
+  openNewBook,
+  readPhrases,
+  test,
+  UTTERANCE_MS,
+  waitUntilIdle,
+} from './support/app';
+
+const PHRASE_COUNT = 37;
+const LONG_PARAGRAPH = '{小川|おがわ}のほとりで、「きょうはね」と言った。'.repeat(
+  (PHRASE_COUNT - 1) / 2,
+);
+
+/** Waits until the phrase is highlighted, wholly in view, and followed by the start of the next. */
+function waitUntilInView(page, phraseIndex) {
+  const selectors = [
+    `recording-highlight-${phraseIndex}`,
+    `recording-phrase-${Math.min(phraseIndex + 1, PHRASE_COUNT - 1)}`,
+  ];
+  return page.waitForFunction((testIds) => {
+    const measureAll = (testId) =>
+      [...document.querySelectorAll(`[data-testid="${testId}"]`)].map((element) =>
+        element.getBoundingClientRect(),
+      );
+    const [view] = measureAll('recording-page');
+    const isInside = (box) =>
+      Math.max(
+        view.left - box.left,
+        view.top - box.top,
+        box.right - view.right,
+        box.bottom - view.bottom,
+      ) < 5;
+    return testIds.map(measureAll).every((boxes) => boxes.length > 0 && boxes.every(isInside));
+  }, selectors);
+}
+
+for (const direction of ['vertical', 'horizontal']) {
+  const editorControls = [`editor-direction-${direction}`];
+
+  test(`a long ${direction} text keeps the current phrase in view while recording and playing`, async ({
+    page,
+  }) => {
+    await openNewBook(page, { body: LONG_PARAGRAPH, editorControls });
+    for (let phraseIndex = 0; phraseIndex < PHRASE_COUNT; phraseIndex++) {
+      await page.keyboard.press('Space');
+      await Promise.all([waitUntilInView(page, phraseIndex), page.waitForTimeout(UTTERANCE_MS)]);
+    }
+    await page.keyboard.press('Enter');
+    await waitUntilIdle(page);
+
+    await page.keyboard.press('1');
+    for (let phraseIndex = 0; phraseIndex < PHRASE_COUNT; phraseIndex++)
+      await waitUntilInView(page, phraseIndex);
+  });
+
+  test(`a ${direction} page keeps its position through a rotation`, async ({ page }) => {
+    await openNewBook(page, { body: LONG_PARAGRAPH, editorControls });
+    await clickControls(page, 'recording-mode-assessment');
+    for (let count = 0; count < 25; count++) await page.keyboard.press('Space');
+    await waitUntilInView(page, 24);
+    await page.setViewportSize({ width: 844, height: 390 });
+    await page.waitForTimeout(500);
+    await expect(getHighlight(page, 24)).toBeInViewport({ ratio: 0.9 });
+  });
+
+  test(`a ${direction} novel mounts only what is near the screen`, async ({ page }) => {
+    await openNewBook(page, { body: LONG_PARAGRAPH.repeat(140), editorControls });
+    await page.waitForTimeout(1000);
+    expect(await page.getByTestId(/^recording-phrase-/).count()).toBeLessThan(80);
+  });
+}
+
+test('highlights and dots never move the text', async ({ page }) => {
+  await openNewBook(page);
+  const expectedBox = await page.getByTestId('recording-phrase-2').boundingBox();
+  await clickControls(page, 'recording-record');
+  await readPhrases(page, [0, 1]);
+  await expectDots(page, [0, 1]);
+  expect(await page.getByTestId('recording-phrase-2').boundingBox()).toEqual(expectedBox);
+});
+
+test('the text size is saved for each project', async ({ page }) => {
+  await openNewBook(page);
+  await clickControls(
+    page,
+    'recording-display',
+    'display-font-size-increase',
+    'display-close',
+    'recording-back',
+  );
+  await page.reload();
+  await clickControls(page, 'home-row-0');
+  expect((await page.getByTestId('recording-phrase-0').boundingBox()).width).toBe(2 * 26);
+});
