@@ -14,11 +14,19 @@ export interface BlockListProps {
   readonly layout: PageLayout;
   readonly em: number;
   readonly initialIndex: number;
-  /** Reports the layout's block offset, in ems, that is at the start of the viewport. */
-  readonly onScroll: (blockOffset: number) => void;
+  readonly tabIndex: 0 | -1;
+  /** Reports, in ems, the layout's offset at the start of the viewport and the viewport's size. */
+  readonly onScroll: (blockOffset: number, viewportBlockSize: number) => void;
 }
 
-export function RowList({ ref, layout, em, initialIndex, onScroll }: BlockListProps): ReactElement {
+export function RowList({
+  ref,
+  layout,
+  em,
+  initialIndex,
+  tabIndex,
+  onScroll,
+}: BlockListProps): ReactElement {
   const listRef = useRef<FlashListRef<PageBlock>>(null);
 
   /** FlashList estimates the rows that it has not drawn, so its offsets drift from the layout's. */
@@ -48,8 +56,13 @@ export function RowList({ ref, layout, em, initialIndex, onScroll }: BlockListPr
       keyExtractor={getBlockKey}
       getItemType={getBlockType}
       initialScrollIndex={initialIndex || undefined}
-      tabIndex={-1}
-      onScroll={({ nativeEvent }) => onScroll((nativeEvent.contentOffset.y - measureDrift()) / em)}
+      tabIndex={tabIndex}
+      onScroll={({ nativeEvent }) =>
+        onScroll(
+          (nativeEvent.contentOffset.y - measureDrift()) / em,
+          nativeEvent.layoutMeasurement.height / em,
+        )
+      }
     />
   );
 }
@@ -60,6 +73,7 @@ export function ColumnList({
   layout,
   em,
   initialIndex,
+  tabIndex,
   onScroll,
 }: BlockListProps): ReactElement {
   const listRef = useRef<FlatList<PageBlock>>(null);
@@ -89,8 +103,10 @@ export function ColumnList({
       // Clipping ignores transforms, so it would hide the wrong columns of an inverted list.
       removeClippedSubviews={false}
       scrollEventThrottle={16}
-      tabIndex={-1}
-      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.x / em)}
+      tabIndex={tabIndex}
+      onScroll={({ nativeEvent }) =>
+        onScroll(nativeEvent.contentOffset.x / em, nativeEvent.layoutMeasurement.width / em)
+      }
     />
   );
 }

@@ -2,6 +2,7 @@ import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { ColumnList, RowList, type BlockListHandle } from './BlockLists';
 import { useReduceMotion } from '../../context/AppearanceContext';
+import { useIsCovered } from '../../context/LayerContext';
 import { findScrollTarget, type ReadingPosition } from '../../lib/typeset/autoScroll';
 import type { PageLayout } from '../../lib/typeset/pageLayout';
 import type { Transport } from '../../services/recording/transport';
@@ -11,6 +12,8 @@ interface PageScrollerProps {
   readonly em: number;
   readonly cursor: Transport['cursor'];
   readonly position: ReadingPosition;
+  /** Set while no phrase can take the focus, so that a keyboard can still scroll the page. */
+  readonly isFocusable: boolean;
 }
 
 /** The virtualised lines of one layout, scrolled to follow the cursor. Remount it for a new layout. */
@@ -19,7 +22,9 @@ export const PageScroller = memo(function PageScroller({
   em,
   cursor,
   position,
+  isFocusable,
 }: PageScrollerProps): ReactElement {
+  const isCovered = useIsCovered();
   const reducesMotion = useReduceMotion();
   const [initialIndex] = useState(() =>
     position.findInitialBlock(layout, cursor.getState()?.phraseIndex),
@@ -59,7 +64,10 @@ export const PageScroller = memo(function PageScroller({
       layout={layout}
       em={em}
       initialIndex={initialIndex}
-      onScroll={(blockOffset) => {
+      tabIndex={isFocusable && !isCovered ? 0 : -1}
+      onScroll={(blockOffset, viewportBlockSize) => {
+        // A resize scrolls the old list just before a new layout replaces it.
+        if (Math.abs(viewportBlockSize - layout.viewportBlockSize) > layout.metrics.pitch) return;
         scrollOffsetRef.current = blockOffset;
         position.recordScroll(layout, blockOffset);
       }}

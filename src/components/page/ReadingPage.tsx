@@ -124,7 +124,12 @@ export function ReadingPage({
       ]}
     >
       <GestureDetector gesture={phrasePress.longPress} touchAction="manipulation">
-        <View collapsable={false} onLayout={handleLayout} style={styles.viewport}>
+        <View
+          testID="recording-viewport"
+          collapsable={false}
+          onLayout={handleLayout}
+          style={styles.viewport}
+        >
           {page && (
             <PageContext value={page}>
               <PageScroller
@@ -133,6 +138,7 @@ export function ReadingPage({
                 em={em}
                 cursor={transport.cursor}
                 position={position}
+                isFocusable={!isInteractive}
               />
             </PageContext>
           )}

@@ -13,6 +13,12 @@ function findBlockAtOffset({ blocks }: PageLayout, blockOffset: number): number 
   );
 }
 
+/** The first block in view when the page is scrolled to its end. */
+function findLastScrollableBlock(layout: PageLayout): number {
+  const { blockOffset, blockSize } = layout.blocks[layout.blocks.length - 1];
+  return findBlockAtOffset(layout, blockOffset + blockSize - layout.viewportBlockSize);
+}
+
 /**
  * The block to bring to the start of the viewport, or null if the whole phrase and the start of
  * the next are in view already. Moving as far as possible is what makes the page move seldom.
@@ -40,16 +46,20 @@ export class ReadingPosition {
 
   recordScroll(layout: PageLayout, scrollOffset: number): void {
     const firstIndex = findBlockAtOffset(layout, scrollOffset);
-    // Snapping to the start of the same line would creep backwards with every new layout.
-    if (findBlockIndex(layout, this.firstVisibleCell) !== firstIndex)
-      this.firstVisibleCell = layout.blocks[firstIndex].start;
+    // Where the page merely opened at the remembered cell, snapping to the start of its line would
+    // creep backwards with every new layout.
+    const openingIndex = Math.min(
+      findBlockIndex(layout, this.firstVisibleCell),
+      findLastScrollableBlock(layout),
+    );
+    if (firstIndex !== openingIndex) this.firstVisibleCell = layout.blocks[firstIndex].start;
     this.lastVisibleCell =
       layout.blocks[findBlockAtOffset(layout, scrollOffset + layout.viewportBlockSize)].start;
   }
 
   /** Where a new layout opens: where the old one was, unless that hides a phrase that was in view. */
   findInitialBlock(layout: PageLayout, currentPhraseIndex: number | undefined): number {
-    const { blocks, text, viewportBlockSize } = layout;
+    const { blocks, text } = layout;
     let index = findBlockIndex(layout, this.firstVisibleCell);
     if (currentPhraseIndex !== undefined && currentPhraseIndex < text.phrases.length) {
       const { start, end } = text.phrases[currentPhraseIndex];
@@ -57,10 +67,6 @@ export class ReadingPosition {
       if (wasInView)
         index = findScrollTarget(layout, currentPhraseIndex, blocks[index].blockOffset) ?? index;
     }
-    const lastBlock = blocks[blocks.length - 1];
-    return Math.min(
-      index,
-      findBlockAtOffset(layout, lastBlock.blockOffset + lastBlock.blockSize - viewportBlockSize),
-    );
+    return Math.min(index, findLastScrollableBlock(layout));
   }
 }
