@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
 
+import { chooseFile, clickControls } from '../../scripts/webApp';
+
 /** Fails a test in which the page throws. */
 export const test = base.extend({
   page: async ({ page }, runTest) => {
@@ -10,17 +12,13 @@ export const test = base.extend({
     expect(errors).toEqual([]);
   },
 });
-export { expect };
+export { chooseFile, clickControls, expect };
 
 export const TWO_PHRASES = '今日は晴れ。外で遊んだ。';
 /** The synthetic microphone's cycle of one burst and one pause. */
 export const UTTERANCE_MS = 1150;
 export const VIDEO_PATH = 'dev/samples/media/geotagged-video.mp4';
 export const IMAGE_PATH = 'assets/favicon.png';
-
-export async function clickControls(page, ...testIds) {
-  for (const testId of testIds) await page.getByTestId(testId).click();
-}
 
 export async function startBook(
   page,
@@ -41,14 +39,6 @@ export async function openNewBook(page, { editorControls = [], ...book } = {}) {
   await startBook(page, book);
   await clickControls(page, ...editorControls);
   await saveAndOpenBook(page);
-}
-
-export async function chooseFile(page, testId, file) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    clickControls(page, testId),
-  ]);
-  await chooser.setFiles(file);
 }
 
 export async function addMedia(page, files) {

@@ -1,5 +1,5 @@
 import { dbToAmplitude, FULL_SCALE, msToSamples } from './units';
-import type { TakeAudio } from '../../types/clip';
+import type { TakeEdits } from './takeAnalysis';
 
 const FADE_LENGTH = msToSamples(8);
 const LIMITER_THRESHOLD = FULL_SCALE * dbToAmplitude(-6);
@@ -7,7 +7,7 @@ const LIMITER_THRESHOLD = FULL_SCALE * dbToAmplitude(-6);
 const LIMITER_RANGE = FULL_SCALE * dbToAmplitude(-1.5) - LIMITER_THRESHOLD;
 
 /** Applies a take's edits, in place, to a block of its master that starts at `blockStartSample`. */
-export function applyTakeEdits(block: Int16Array, blockStartSample: number, take: TakeAudio): void {
+export function applyTakeEdits(block: Int16Array, blockStartSample: number, take: TakeEdits): void {
   function scaleRange(start: number, end: number, startGain: number, endGain: number): void {
     const lastSample = Math.min(end, blockStartSample + block.length);
     for (let sample = Math.max(start, blockStartSample); sample < lastSample; sample++) {
