@@ -82,7 +82,7 @@ test('one bouncing key completes a reading in Reader view, and cannot undo it', 
 
   await expect(button).toContainText('All done!');
   expect(await button.boundingBox()).toEqual(expectedBox);
-  await clickControls(page, 'reader-exit', 'dialog-confirm');
+  await clickControls(page, 'reader-lock', 'reader-exit');
   await expectDots(page, [0, 1, 2]);
 });
 

@@ -7,7 +7,7 @@ export const accessibility: Accessibility = {
     AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   },
   moveFocus(target) {
-    target.focus();
+    // React Native does not yet let JavaScript move a hardware keyboard's focus to a view.
     AccessibilityInfo.sendAccessibilityEvent(target as HostInstance, 'focus');
   },
 };

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 let openPromptCount = 0;
 
@@ -12,11 +12,14 @@ export async function runPermissionPrompt<Result>(prompt: () => Promise<Result>)
   }
 }
 
-/** `inactive`, which iOS reports under a prompt or Control Centre, counts as the foreground. */
-export function subscribeToForeground(listener: (isForeground: boolean) => void): () => void {
-  let wasForeground = AppState.currentState !== 'background';
+/** iOS reports `inactive` under a call banner or Control Centre. Audio carries on through that. */
+export function subscribeToForeground(
+  listener: (isForeground: boolean) => void,
+  absentStates: readonly AppStateStatus[] = ['background'],
+): () => void {
+  let wasForeground = !absentStates.includes(AppState.currentState);
   const subscription = AppState.addEventListener('change', (state) => {
-    const isForeground = state !== 'background' || openPromptCount > 0;
+    const isForeground = !absentStates.includes(state) || openPromptCount > 0;
     if (isForeground === wasForeground) return;
     wasForeground = isForeground;
     listener(isForeground);

@@ -27,7 +27,7 @@ export const environment: AppEnvironment = {
     return () => void activation.then(() => deactivateKeepAwake(tag)).catch(ignoreError);
   },
 
-  subscribeToForeground,
+  subscribeToForeground: (listener) => subscribeToForeground(listener, ['background', 'inactive']),
   subscribeToUncaughtErrors,
   readClipboardText: () => getStringAsync(),
 };

@@ -2,6 +2,7 @@ import { toDirectoryEntries } from '../flatPaths';
 import {
   appendContent,
   deleteFiles,
+  findChildPaths,
   findChunks,
   findFileRows,
   getByteCount,
@@ -147,8 +148,7 @@ export class BrowserFileStore implements FileStore {
   }
 
   async listDirectory(path: string): Promise<DirectoryEntry[]> {
-    const filePaths = (await this.listFiles(path)).map((row) => row.path);
-    return toDirectoryEntries(path, filePaths);
+    return toDirectoryEntries(path, await findChildPaths(await this.beginRead(), path));
   }
 
   async getSize(path: string): Promise<number | null> {

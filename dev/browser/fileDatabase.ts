@@ -32,6 +32,7 @@ type AnyTransaction = ReadTransaction | WriteTransaction;
 
 /** Bounds the bytes that a range read loads outside its range. */
 const MAX_CHUNK_BYTES = 1024 * 1024;
+const KEY_BATCH_SIZE = 20_000;
 
 export function openFileDatabase(): Promise<FileDatabase> {
   return openDB<FileSchema>('koeori-files', 1, {
@@ -60,6 +61,28 @@ export async function findFileRows(transaction: AnyTransaction, path: string): P
   const row = await files.get(path);
   const prefix = toDirectoryPrefix(path);
   return row ? [row] : files.getAll(IDBKeyRange.bound(prefix, `${prefix}\uffff`));
+}
+
+/** Every file directly in `directory`, and at least one file from each of its subdirectories. */
+export async function findChildPaths(
+  transaction: AnyTransaction,
+  directory: string,
+): Promise<string[]> {
+  const prefix = toDirectoryPrefix(directory);
+  const paths: string[] = [];
+  let lowerBound = prefix;
+  let batchSize = 1;
+  for (;;) {
+    const range = IDBKeyRange.bound(lowerBound, `${prefix}\uffff`, true);
+    const batch = await transaction.objectStore('files').getAllKeys(range, batchSize);
+    paths.push(...batch);
+    if (batch.length < batchSize) return paths;
+    // A subdirectory is skipped after its first file, so that listing the root reads no takes.
+    const lastPath = batch[batch.length - 1];
+    const subdirectoryEnd = lastPath.indexOf('/', prefix.length);
+    lowerBound = subdirectoryEnd < 0 ? lastPath : `${lastPath.slice(0, subdirectoryEnd)}/\uffff`;
+    batchSize = subdirectoryEnd < 0 ? KEY_BATCH_SIZE : 1;
+  }
 }
 
 /** The chunks that overlap the bytes from `start` up to `end`. */

@@ -43,7 +43,7 @@ export async function tourApp(page, inspect) {
   await visit('recording-intro', 'home-edit', 'home-row-0');
   await visit('review', 'recording-missing');
   await visit('reader-button', 'review-close', 'recording-reader');
-  await visit('recording-live', 'reader-exit', 'dialog-confirm', 'recording-record');
+  await visit('recording-live', 'reader-lock', 'reader-exit', 'recording-record');
   await readPhrases(page, [0, 1, 2]);
   await waitUntilIdle(page);
   await visit('phrase', 'recording-options');

@@ -29,12 +29,12 @@ test('the screen stays awake until every caller has released it', async () => {
   expect(mockWakeLockTags.size).toBe(0);
 });
 
-test('subscribeToForeground reports only leaving and returning', () => {
+test('subscribeToForeground counts a system overlay as leaving, and reports each change once', () => {
   resetAppState();
   const listener = jest.fn();
   environment.subscribeToForeground(listener);
   (['inactive', 'active', 'inactive', 'background', 'active'] as const).forEach(setAppState);
-  expect(listener.mock.calls).toEqual([[false], [true]]);
+  expect(listener.mock.calls).toEqual([[false], [true], [false], [true]]);
 });
 
 describe('subscribeToUncaughtErrors', () => {

@@ -1,4 +1,4 @@
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { getMediaLibraryPermissionsAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { fileStore } from '../fileStore';
 import { mediaPicker } from '../mediaPicker';
 import { disk, listTree, resetDisk, writeCacheFile, writeDiskFile } from './doubles/disk';
@@ -14,6 +14,7 @@ jest.mock(
 );
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
+  getMediaLibraryPermissionsAsync: jest.fn(async () => ({ status: 'undetermined' })),
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-video', () => jest.requireActual('./doubles/mediaLibraries').expoVideo);
@@ -44,6 +45,12 @@ const readProperties = async (path: string) => JSON.parse(await fileStore.readTe
 test('reports a cancelled picker', async () => {
   setPickedAsset(null);
   expect(await mediaPicker.pickMedia(['image'])).toEqual({ status: 'cancelled' });
+});
+
+test('attributes a failed pick to a refused permission', async () => {
+  jest.mocked(launchImageLibraryAsync).mockRejectedValue(new Error('Cannot load representation'));
+  jest.mocked(getMediaLibraryPermissionsAsync).mockResolvedValueOnce({ status: 'denied' });
+  expect(await mediaPicker.pickMedia(['image'])).toEqual({ status: 'denied' });
 });
 
 test('offers only the allowed kinds', async () => {

@@ -1,6 +1,7 @@
 import type { AudioStreamBuffer } from 'expo-audio';
 import { Platform } from 'react-native';
 import { MASTER_SAMPLE_RATE } from '../../src/config/limits';
+import { clamp } from '../../src/lib/math';
 
 export const STREAM_FORMAT = { sampleRate: MASTER_SAMPLE_RATE, channels: 1, encoding: 'int16' };
 
@@ -16,6 +17,6 @@ export function decodeSamples({ data, sampleRate, channels }: AudioStreamBuffer)
   if (Platform.OS === 'android' || isRequestedFormat) return new Int16Array(data);
   const frameCount = data.byteLength / Float32Array.BYTES_PER_ELEMENT / channels;
   return Int16Array.from(new Float32Array(data, 0, frameCount), (sample) =>
-    Math.round(Math.max(-1, Math.min(1, sample)) * MAX_INT16),
+    Math.round(clamp(sample, -1, 1) * MAX_INT16),
   );
 }

@@ -70,7 +70,7 @@ function Dialog({
     >
       <View style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <ScrollArea contentStyle={styles.content}>
-          <View style={styles.emblem}>
+          <View style={styles.iconContainer}>
             <IconTile name={TONE_ICONS[tone]} tone={tone} size={64} />
           </View>
           <OverlayTitle title={title} isCentered />
@@ -116,6 +116,6 @@ const createStyles = (palette: Palette) =>
       backgroundColor: palette.card,
     },
     content: { padding: SPACE.xl },
-    emblem: { alignItems: 'center' },
+    iconContainer: { alignItems: 'center' },
     message: { marginBottom: SPACE.sm },
   });

@@ -85,6 +85,7 @@ function OverlayContent({
       aria-label={label}
       aria-modal={!isCovered}
       aria-hidden={isCovered}
+      onAccessibilityEscape={onDismiss}
       testID={testID}
       style={[StyleSheet.absoluteFill, styles.clipped, { opacity: entrance }]}
     >

@@ -1,13 +1,29 @@
-import type { PropsWithChildren, ReactElement, Ref } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  createContext,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+  type RefObject,
+} from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { GUTTER, MAX_FORM_WIDTH, SPACE } from '../config/spacing';
 import { useIsCovered } from '../context/LayerContext';
 
+/** A text field notes itself here while it has the focus. */
+export const FocusedFieldContext = createContext<RefObject<View | null>>({ current: null });
+
 interface ScrollAreaProps extends PropsWithChildren {
   /** Set when the content has no control, so that a keyboard can still scroll it. */
   readonly isFocusable?: boolean;
-  readonly ref?: Ref<ScrollView>;
+  readonly ref?: RefObject<ScrollView | null>;
   readonly contentStyle?: StyleProp<ViewStyle>;
 }
 
@@ -19,15 +35,34 @@ export function ScrollArea({
   contentStyle,
 }: ScrollAreaProps): ReactElement {
   const isCovered = useIsCovered();
+  const ownRef = useRef<ScrollView>(null);
+  const scrollRef = ref ?? ownRef;
+  const contentRef = useRef<View>(null);
+  const focusedFieldRef = useRef<View>(null);
+  const heightRef = useRef(0);
+
+  /** The keyboard shrinks the area without scrolling it, which could leave the field behind it. */
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height < heightRef.current && contentRef.current) {
+      focusedFieldRef.current?.measureLayout(contentRef.current, (_x, y) =>
+        scrollRef.current?.scrollTo({ y, animated: false }),
+      );
+    }
+    heightRef.current = layout.height;
+  }
+
   return (
     <ScrollView
-      ref={ref}
+      ref={scrollRef}
+      onLayout={handleLayout}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       tabIndex={isFocusable && !isCovered ? 0 : -1}
       contentContainerStyle={styles.container}
     >
-      <View style={[styles.content, contentStyle]}>{children}</View>
+      <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
+        <FocusedFieldContext value={focusedFieldRef}>{children}</FocusedFieldContext>
+      </View>
     </ScrollView>
   );
 }

@@ -11,6 +11,7 @@ import { ScrollArea } from './ScrollArea';
 import type { Palette } from '../config/colors';
 import { MAX_FORM_WIDTH, RADIUS, SPACE } from '../config/spacing';
 import { useStyles } from '../context/AppearanceContext';
+import { useWindowShape } from '../hooks/useWindowShape';
 
 interface SheetProps extends PropsWithChildren {
   readonly title: string;
@@ -42,6 +43,28 @@ export function Sheet({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+  // Above the keyboard of a phone in landscape, a fixed header and footer leave no room.
+  const scrollsWhole = useWindowShape() === 'short' && contentKind === 'form';
+  const header = (
+    <Row style={styles.header}>
+      <Fill>
+        <OverlayTitle title={title} takesFocus={contentKind !== 'form'} />
+      </Fill>
+      <IconButton
+        icon="close"
+        color="textSecondary"
+        label={t('common.close')}
+        testID={`${testID}-close`}
+        onPress={onClose}
+      />
+    </Row>
+  );
+  const footerRow = footer !== undefined && (
+    <Row wraps style={styles.footer}>
+      {footer}
+    </Row>
+  );
+
   return (
     <Overlay
       label={title}
@@ -59,29 +82,24 @@ export function Sheet({
         ]}
       >
         <View style={styles.handle} />
-        <Row style={styles.header}>
-          <Fill>
-            <OverlayTitle title={title} takesFocus={contentKind !== 'form'} />
-          </Fill>
-          <IconButton
-            icon="close"
-            color="textSecondary"
-            label={t('common.close')}
-            testID={`${testID}-close`}
-            onPress={onClose}
-          />
-        </Row>
-        {isList ? (
-          <Fill>{children}</Fill>
-        ) : (
-          <ScrollArea isFocusable={contentKind === 'text'} contentStyle={styles.content}>
-            {children}
+        {scrollsWhole ? (
+          <ScrollArea contentStyle={styles.unpadded}>
+            {header}
+            <View style={styles.content}>{children}</View>
+            {footerRow}
           </ScrollArea>
-        )}
-        {footer !== undefined && (
-          <Row wraps style={styles.footer}>
-            {footer}
-          </Row>
+        ) : (
+          <>
+            {header}{' '}
+            {isList ? (
+              <Fill>{children}</Fill>
+            ) : (
+              <ScrollArea isFocusable={contentKind === 'text'} contentStyle={styles.content}>
+                {children}
+              </ScrollArea>
+            )}
+            {footerRow}
+          </>
         )}
       </View>
     </Overlay>
@@ -99,6 +117,7 @@ const createStyles = (palette: Palette) =>
       borderTopRightRadius: RADIUS.sheet,
       backgroundColor: palette.card,
     },
+    unpadded: { gap: 0, padding: 0 },
     fullHeight: { flex: 1 },
     halfHeight: { maxHeight: '58%' },
     handle: {

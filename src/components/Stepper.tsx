@@ -10,8 +10,6 @@ import { MIN_TARGET_SIZE, SPACE } from '../config/spacing';
 import { usePalette } from '../context/AppearanceContext';
 import { clamp } from '../lib/math';
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
 interface StepperProps {
   readonly label: string;
   readonly testID: string;
@@ -48,6 +46,7 @@ export function Stepper(props: StepperProps): ReactElement {
 /** A slider between two buttons, which do the same for a switch or a keyboard. */
 export function SliderStepper(props: StepperProps): ReactElement {
   const { label, testID, value, valueText, min, max, step, onChange } = props;
+  const { t } = useTranslation();
   const palette = usePalette();
   return (
     <View style={styles.field}>
@@ -61,14 +60,18 @@ export function SliderStepper(props: StepperProps): ReactElement {
         <StepButton {...props} direction="decrease" />
         <Fill
           accessible
-          role="slider"
+          // iOS maps only this name, not role="slider", to its adjustable trait.
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={value}
           aria-valuetext={valueText}
           testID={`${testID}-slider`}
-          accessibilityActions={ADJUST_ACTIONS}
+          accessibilityActions={[
+            { name: 'increment', label: t('common.increase', { label, value: valueText }) },
+            { name: 'decrement', label: t('common.decrease', { label, value: valueText }) },
+          ]}
           onAccessibilityAction={({ nativeEvent }) =>
             onChange(
               clamp(value + (nativeEvent.actionName === 'increment' ? step : -step), min, max),

@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Icon } from './Icon';
 import { Row } from './Layout';
+import { FocusedFieldContext } from './ScrollArea';
 import { UiText } from './UiText';
 import { DARK_PALETTE, type Palette } from '../config/colors';
 import { MAX_FIELD_LENGTH } from '../config/limits';
@@ -36,6 +37,8 @@ export function TextField({
   const palette = usePalette();
   const styles = useStyles(createStyles);
   const isCovered = useIsCovered();
+  const fieldRef = useRef<View>(null);
+  const focusedFieldRef = useContext(FocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
   const [wasTooLong, setWasTooLong] = useState(false);
   const errorMessage = wasTooLong ? t('common.too_long', { limit: lengthLimit }) : error;
@@ -43,13 +46,19 @@ export function TextField({
   const fontFamily = FONT_FAMILIES[i18n.language === 'ja' ? 'japanese' : 'latin'].regular;
   useAnnouncement(errorMessage);
 
+  function handleFocusChange(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    if (hasFocus) focusedFieldRef.current = fieldRef.current;
+    else if (focusedFieldRef.current === fieldRef.current) focusedFieldRef.current = null;
+  }
+
   function handleChangeText(text: string): void {
     setWasTooLong(text.length > lengthLimit);
     if (text.length <= lengthLimit) onChangeText(text);
   }
 
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <UiText aria-hidden variant="captionBold">
         {label}
       </UiText>
@@ -61,8 +70,8 @@ export function TextField({
         keyboardAppearance={palette === DARK_PALETTE ? 'dark' : 'light'}
         placeholderTextColor={palette.textTertiary}
         onChangeText={handleChangeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => handleFocusChange(true)}
+        onBlur={() => handleFocusChange(false)}
         style={[
           styles.input,
           { fontFamily },

@@ -60,7 +60,8 @@ export function Touchable({
   const viewRef = ref ?? ownRef;
   const claimReturnFocus = useReturnFocus(viewRef);
   const [isFocused, setIsFocused] = useState(false);
-  const isFocusable = !useIsCovered() && !props.disabled && !props['aria-hidden'];
+  const isExposed = !useIsCovered() && !props['aria-hidden'];
+  const isFocusable = isExposed && !props.disabled;
   // A control that is disabled while it has the focus gets no blur event.
   if (isFocused && props.disabled) setIsFocused(false);
 
@@ -76,6 +77,8 @@ export function Touchable({
       ref={viewRef}
       role={role}
       aria-label={label}
+      // On Android this, and not tabIndex, decides whether a keyboard can reach the control.
+      accessible={isExposed}
       tabIndex={isFocusable ? 0 : -1}
       onFocus={() => handleFocusChange(true)}
       onBlur={() => handleFocusChange(false)}

@@ -12,6 +12,7 @@ export const DEFAULT_SETTINGS: Settings = {
   publisher: '',
   smilLayout: 'single',
   playbackRate: 1,
+  controlsFirst: false,
   keyShortcuts: true,
   readerDebounceMs: 500,
   hasSeenRecordingIntro: false,

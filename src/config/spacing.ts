@@ -1,4 +1,4 @@
-export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, section: 32, hero: 48 };
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, hero: 48 };
 export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 20, sheet: 24, pill: 999 };
 
 export const GUTTER = SPACE.md;

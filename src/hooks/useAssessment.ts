@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from './useAction';
+import { useStore } from './useStore';
 import { useDialog } from '../context/DialogContext';
 import { useServices } from '../context/ServicesContext';
 import type { EarlierDurations } from '../lib/assessment/readCsv';
 import type { MiscueMap } from '../lib/assessment/readingMetrics';
+import { createStore } from '../lib/store';
 import { shareResultsCsv } from '../services/assessmentFiles';
 import type { OpenProject } from '../services/projects/openProject';
 import type { Transport } from '../services/recording/transport';
@@ -41,10 +43,14 @@ export function useAssessment(
   const { device } = useServices();
   const runAction = useAction();
   const openDialog = useDialog();
-  const [results, setResults] = useState<ReadingResults | null>(null);
+  // A store, so that a press that arrives before the next render already sees the results.
+  const [resultsStore] = useState(() => createStore<ReadingResults | null>(null));
+  const { setState: setResults } = resultsStore;
+  const results = useStore(resultsStore);
 
   function updateResults(changes: Partial<ReadingResults>): void {
-    setResults((current) => current && { ...current, ...changes });
+    const current = resultsStore.getState();
+    setResults(current && { ...current, ...changes });
   }
 
   async function exportCsv(): Promise<void> {
@@ -60,6 +66,7 @@ export function useAssessment(
     exportCsv,
     discardResults: () => setResults(null),
     timeReading: async (startTimeMs) => {
+      if (resultsStore.getState()) return false;
       const session = await transport.timeReading(startTimeMs);
       if (session)
         setResults({

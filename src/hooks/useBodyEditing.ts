@@ -9,6 +9,7 @@ import { useIsCovered } from '../context/LayerContext';
 import { useServices } from '../context/ServicesContext';
 import { applyRuby, findRubyTarget, type RubyTarget } from '../lib/editing/rubyEditing';
 import { replaceRange, type TextEdit } from '../lib/editing/textEdit';
+import type { TextFields } from '../lib/editing/tidyText';
 import { CodedError } from '../lib/errors';
 import type { TextRange } from '../lib/text/markup';
 import { normalizeText } from '../lib/text/normalizeText';
@@ -18,6 +19,8 @@ const FULL_WIDTH_SPACE = '\u3000';
 export interface BodyEditing {
   readonly selectionProps: Pick<TextInputProps, 'selection' | 'onSelectionChange'>;
   readonly selectRange: (range: TextRange) => void;
+  /** Replaces the whole body without opening the keyboard. */
+  readonly replaceBody: (fields: Partial<TextFields>) => void;
   readonly insertSpace: () => void;
   readonly pasteClipboard: () => void;
   /** Set while the ruby sheet is open. */
@@ -38,21 +41,25 @@ export function useBodyEditing(
   const selectionRef = useRef<TextRange>({ start: draft.body.length, end: draft.body.length });
   // Controlling the selection all the time would disturb IME composition, so it is set for one frame.
   const [forcedSelection, setForcedSelection] = useState<TextRange>();
+  const takesFocusRef = useRef(false);
   const [rubyTarget, setRubyTarget] = useState<RubyTarget | null>(null);
 
   useEffect(() => {
     if (!forcedSelection || isCovered) return;
     const frame = requestAnimationFrame(() => {
-      inputRef.current?.focus();
+      if (takesFocusRef.current) inputRef.current?.focus();
       setForcedSelection(undefined);
     });
     return () => cancelAnimationFrame(frame);
   }, [forcedSelection, isCovered, inputRef]);
 
-  const selectRange = useStableCallback(({ start, end }: TextRange) => {
+  function forceSelection({ start, end }: TextRange, takesFocus: boolean): void {
     selectionRef.current = { start, end };
+    takesFocusRef.current = takesFocus;
     setForcedSelection({ start, end });
-  });
+  }
+
+  const selectRange = useStableCallback((range: TextRange) => forceSelection(range, true));
 
   function applyEdit({ body, cursorOffset }: TextEdit): void {
     if (body.length > MAX_BODY_LENGTH)
@@ -73,6 +80,11 @@ export function useBodyEditing(
       },
     },
     selectRange,
+    replaceBody: (fields) => {
+      updateDraft(fields);
+      // iOS moves the cursor when the text is replaced, and does not report where to.
+      forceSelection({ start: 0, end: 0 }, false);
+    },
     insertSpace: useStableCallback(() => {
       // Collapsed first, so that a selection is not overwritten.
       selectionRef.current = { start: selectionRef.current.start, end: selectionRef.current.start };

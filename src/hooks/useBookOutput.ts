@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from './useAction';
 import { useLongTask, type RunningTask } from './useLongTask';
 import { useProjectTransfer } from './useProjectTransfer';
-import type { Studio } from './useStudio';
+import type { RecordingController } from './useRecordingController';
 import { useDialog } from '../context/DialogContext';
 import { useServices } from '../context/ServicesContext';
 import { buildBook } from '../services/books/buildBook';
@@ -23,7 +23,12 @@ export interface BookOutput {
 }
 
 /** Create, and every way in which a book leaves the device. */
-export function useBookOutput({ project, snapshot, transport, openSheet }: Studio): BookOutput {
+export function useBookOutput({
+  project,
+  snapshot,
+  transport,
+  openSheet,
+}: RecordingController): BookOutput {
   const { t } = useTranslation();
   const services = useServices();
   const { files, fileSharer, documentPicker } = services.device;

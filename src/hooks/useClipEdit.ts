@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAction } from './useAction';
 import { useConfirmation } from './useConfirmation';
 import { useStableCallback } from './useStableCallback';
-import type { Studio } from './useStudio';
+import type { RecordingController } from './useRecordingController';
 import { useServices } from '../context/ServicesContext';
 import { areContiguous, trimJoinedTakes } from '../lib/audio/recut';
 import { msToSamples } from '../lib/audio/units';
@@ -36,7 +36,7 @@ export interface ClipEdit {
 }
 
 export function useClipEdit(
-  { project, snapshot, transport, closeSheet }: Studio,
+  { project, snapshot, transport, closeSheet }: RecordingController,
   phraseIndex: number,
 ): ClipEdit {
   const { t } = useTranslation();

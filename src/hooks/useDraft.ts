@@ -22,6 +22,8 @@ export interface DraftEditor {
   readonly updateDraft: (changes: Partial<Draft>) => void;
   /** Asks first if the change would make clips stale. */
   readonly updateSplitOptions: (changes: Partial<SplitOptions>) => void;
+  /** Makes leaving wait for work that will still change the draft. */
+  readonly deferLeaving: (work: Promise<unknown>) => void;
   /** The required fields that are empty, once the user has tried to leave. */
   readonly invalidFields: { readonly title: boolean; readonly body: boolean };
   readonly hasAutosaveFailed: boolean;
@@ -43,6 +45,7 @@ export function useDraft({ project, committedDraft, recoveredDraft }: EditorSour
   const [isRecovered, setIsRecovered] = useState(recoveredDraft !== null);
   const [showsErrors, setShowsErrors] = useState(false);
   const isLeavingRef = useRef(false);
+  const pendingWorkRef = useRef<Promise<unknown>>(undefined);
   const draft = useStore(autosaver.draft);
 
   useEffect(
@@ -68,11 +71,13 @@ export function useDraft({ project, committedDraft, recoveredDraft }: EditorSour
   }
 
   async function prepareToLeave(): Promise<boolean> {
-    if (isSameDraft(draft, committedDraft)) {
+    await pendingWorkRef.current;
+    const finalDraft = autosaver.draft.getState();
+    if (isSameDraft(finalDraft, committedDraft)) {
       await removeStoredDraft();
       return true;
     }
-    const emptyFields = findEmptyFields(draft);
+    const emptyFields = findEmptyFields(finalDraft);
     if (emptyFields.title || emptyFields.body) {
       setShowsErrors(true);
       return discardIfConfirmed(
@@ -81,7 +86,7 @@ export function useDraft({ project, committedDraft, recoveredDraft }: EditorSour
     }
     autosaver.savePendingDraft();
     return (
-      (await runAction(() => library.commitDraft(draft))) ||
+      (await runAction(() => library.commitDraft(finalDraft))) ||
       discardIfConfirmed(t('editor.discard_unsaved_message'))
     );
   }
@@ -118,6 +123,9 @@ export function useDraft({ project, committedDraft, recoveredDraft }: EditorSour
       void runAction(
         async () => (await confirmSplitOptions(changes)) && autosaver.updateDraft(changes),
       ),
+    deferLeaving: (work) => {
+      pendingWorkRef.current = work;
+    },
     invalidFields: showsErrors ? findEmptyFields(draft) : { title: false, body: false },
     hasAutosaveFailed: useStore(autosaver.hasFailed),
     isRecovered,

@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 
 import { useServices } from '../context/ServicesContext';
 
-/** Returns a ref whose view takes keyboard and screen-reader focus when it mounts. */
+/** Returns a ref whose view takes the focus when it mounts. */
 export function useInitialFocus(isEnabled = true): RefObject<View | null> {
   const { accessibility } = useServices().device;
   const ref = useRef<View>(null);

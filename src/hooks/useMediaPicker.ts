@@ -10,7 +10,7 @@ import { CodedError, translateError } from '../lib/errors';
 import { pickMediaItem } from '../services/projects/mediaFiles';
 import type { MediaItem } from '../types/project';
 
-export function useMediaPicker({ draft, updateDraft }: DraftEditor): {
+export function useMediaPicker({ draft, updateDraft, deferLeaving }: DraftEditor): {
   isPicking: boolean;
   pickMedia: () => void;
 } {
@@ -45,5 +45,5 @@ export function useMediaPicker({ draft, updateDraft }: DraftEditor): {
     }
   }
 
-  return { isPicking, pickMedia: useStableCallback(() => void runAction(pickAndAppend)) };
+  return { isPicking, pickMedia: useStableCallback(() => deferLeaving(runAction(pickAndAppend))) };
 }

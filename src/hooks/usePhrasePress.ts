@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Gesture, type LongPressGesture } from 'react-native-gesture-handler';
 
 import { useStableCallback } from './useStableCallback';
@@ -26,13 +26,28 @@ export function usePhrasePress(handlers: PhraseHandlers): PhrasePress {
     (phraseIndex: number) => !isCovered && handlers.onPressPhrase(phraseIndex),
   );
 
+  // A recognised gesture cancels the touch, and may do so before it reports, so the index is kept.
+  const lastPressedIndexRef = useRef<number | null>(null);
+  const handleLongPress = useStableCallback(() => {
+    if (lastPressedIndexRef.current !== null) onOpenPhraseMenu(lastPressedIndexRef.current);
+  });
+  const handleGestureEnd = useStableCallback(() => {
+    lastPressedIndexRef.current = null;
+  });
+
+  useEffect(
+    () =>
+      pressedPhraseIndex.subscribe(() => {
+        lastPressedIndexRef.current = pressedPhraseIndex.getState() ?? lastPressedIndexRef.current;
+      }),
+    [pressedPhraseIndex],
+  );
+
   return useMemo(() => {
     const longPress = Gesture.LongPress()
       .runOnJS(true)
-      .onStart(() => {
-        const phraseIndex = pressedPhraseIndex.getState();
-        if (phraseIndex !== null) onOpenPhraseMenu(phraseIndex);
-      });
+      .onStart(handleLongPress)
+      .onFinalize(handleGestureEnd);
     return { pressedPhraseIndex, longPress, onPressPhrase, onOpenPhraseMenu };
-  }, [pressedPhraseIndex, onPressPhrase, onOpenPhraseMenu]);
+  }, [pressedPhraseIndex, handleLongPress, handleGestureEnd, onPressPhrase, onOpenPhraseMenu]);
 }

@@ -1,9 +1,7 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useAction } from './useAction';
-import { useConfirmation } from './useConfirmation';
-import type { Studio } from './useStudio';
+import type { RecordingController } from './useRecordingController';
 import { useServices, useSettings } from '../context/ServicesContext';
 import { requireMicrophonePermission } from '../services/recording/recordingSession';
 import { isReadingActive } from '../services/recording/transport';
@@ -14,7 +12,10 @@ export interface ReaderView {
   /** Null outside Reader view. */
   readonly phase: ReaderPhase | null;
   readonly enterView: () => Promise<void>;
-  readonly exitView: () => Promise<void>;
+  /** The way out takes two steps. It is no dialog, which would be spoken over the microphone. */
+  readonly isUnlocked: boolean;
+  readonly toggleLock: () => void;
+  readonly exitView: () => void;
   readonly pressButton: (timeMs: number) => void;
 }
 
@@ -25,13 +26,12 @@ export function useReaderView({
   narration,
   assessment,
   openSheet,
-}: Studio): ReaderView {
-  const { t } = useTranslation();
+}: RecordingController): ReaderView {
   const { haptics, microphone } = useServices().device;
   const { readerDebounceMs } = useSettings();
-  const confirmAction = useConfirmation();
   const runAction = useAction();
   const [phase, setPhase] = useState<ReaderPhase | null>(null);
+  const [isUnlocked, setIsUnlocked] = useState(false);
   const phraseIndicesRef = useRef<readonly number[]>([]);
   const lastPressMsRef = useRef(-Infinity);
 
@@ -61,20 +61,16 @@ export function useReaderView({
       transport.selectPhrase(mode === 'assessment' ? 0 : phraseIndicesRef.current[0]);
       setPhase('ready');
     },
-    exitView: async () => {
-      const isConfirmed = await confirmAction({
-        tone: 'neutral',
-        isDestructive: false,
-        title: t('reader.exit_title'),
-        message: t('reader.exit_message'),
-        confirmLabel: t('reader.exit'),
-      });
-      if (!isConfirmed) return;
+    isUnlocked,
+    toggleLock: () => setIsUnlocked(!isUnlocked),
+    exitView: () => {
+      setIsUnlocked(false);
       transport.stopActivity();
       setPhase(null);
       if (mode === 'assessment' && phase !== 'ready') openSheet({ name: 'results' });
     },
     pressButton: (timeMs) => {
+      setIsUnlocked(false);
       if (phase === 'finished' || timeMs - lastPressMsRef.current < readerDebounceMs) return;
       lastPressMsRef.current = timeMs;
       if (isReadingActive(transport.activity.getState())) transport.advancePhrase(timeMs);

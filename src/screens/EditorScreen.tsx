@@ -51,7 +51,7 @@ function LoadedEditor({ source }: { readonly source: EditorSource }): ReactEleme
   const { draft } = editor;
   const openPreview = useCallback(() => setIsPreviewOpen(true), []);
   const editBody = useStableCallback((oldBody: string, body: string) => {
-    if (oldBody === draft.body) editor.updateDraft({ body });
+    if (oldBody === draft.body) bodyEditing.replaceBody({ body });
   });
   const preview = (
     <PhrasePreview

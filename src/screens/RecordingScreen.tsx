@@ -10,17 +10,18 @@ import { LoadingScreen } from '../components/LoadingScreen';
 import { ReadingPage } from '../components/page/ReadingPage';
 import { ControlPanel } from '../components/recording/ControlPanel';
 import { ReaderButton, ReaderExit } from '../components/recording/ReaderControls';
-import { StudioSheets } from '../components/recording/StudioSheets';
-import { StudioTools } from '../components/recording/StudioTools';
+import { RecordingSheets } from '../components/recording/RecordingSheets';
+import { RecordingTools } from '../components/recording/RecordingTools';
 import { ScreenFrame, ScreenHeader } from '../components/ScreenFrame';
 import { TaskProgress } from '../components/TaskProgress';
 import { GUTTER, SHORT_WINDOW_HEIGHT, SPACE } from '../config/spacing';
 import { useServices } from '../context/ServicesContext';
 import { useAsyncValue } from '../hooks/useAsyncValue';
 import { useBookOutput } from '../hooks/useBookOutput';
+import { useControlsDirection } from '../hooks/useControlsDirection';
 import { useReaderView } from '../hooks/useReaderView';
-import { useStudio } from '../hooks/useStudio';
-import { useStudioInput } from '../hooks/useStudioInput';
+import { useRecordingController } from '../hooks/useRecordingController';
+import { useRecordingInput } from '../hooks/useRecordingInput';
 import { useWindowShape } from '../hooks/useWindowShape';
 import type { OpenProject } from '../services/projects/openProject';
 import type { RouteParams } from '../types/navigation';
@@ -45,33 +46,36 @@ function LoadedRecording({
 }: Pick<RecordingScreenProps, 'navigation'> & { readonly project: OpenProject }): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
+  const { clock } = useServices().device;
+  const getControlsDirection = useControlsDirection();
   const isShort = useWindowShape() === 'short';
   const { height, fontScale } = useWindowDimensions();
-  const studio = useStudio(project);
-  const reader = useReaderView(studio);
-  const output = useBookOutput(studio);
-  const recordHandlers = useStudioInput(studio, reader);
-  const { snapshot, transport, isReading, openSheet } = studio;
+  const controller = useRecordingController(project);
+  const reader = useReaderView(controller);
+  const output = useBookOutput(controller);
+  const recordHandlers = useRecordingInput(controller, reader);
+  const { snapshot, transport, isReading, openSheet } = controller;
   const { status } = snapshot.project;
-  const isAuthoring = studio.mode === 'authoring' && !reader.phase;
+  const isAuthoring = controller.mode === 'authoring' && !reader.phase;
+  const isPageInteractive = isAuthoring && !isReading && isFocused;
   // Where the tools would leave no room for the page, they scroll inside the control panel.
   const areToolsInPanel = height / fontScale < SHORT_WINDOW_HEIGHT;
 
   function openEditor(): void {
     transport.selectPhrase(null);
-    void studio.assessment
+    void controller.assessment
       .releaseResults()
       .then((isReleased) => isReleased && navigation.navigate('Editor', { projectId: project.id }));
   }
 
   function openHelp(): void {
-    studio.closeSheet();
+    controller.closeSheet();
     navigation.navigate('Help');
   }
 
   const tools = (
-    <StudioTools
-      studio={studio}
+    <RecordingTools
+      controller={controller}
       onEditText={openEditor}
       onEnterReaderView={() => void reader.enterView()}
     />
@@ -99,18 +103,21 @@ function LoadedRecording({
   return (
     <>
       <ScreenFrame bottomColor={reader.phase || isShort ? 'page' : 'card'}>
-        {/* The controls come first in the focus order, ahead of hundreds of phrases. */}
-        <Fill style={isShort ? styles.controlsBeside : styles.controlsBelow}>
+        {/* The controls come first in the tree, so that Tab reaches them ahead of the phrases. */}
+        <Fill
+          style={{ flexDirection: getControlsDirection(isShort ? 'row' : 'column') }}
+          onMagicTap={() => recordHandlers.onPress(clock.getTimeMs())}
+        >
           {reader.phase ? (
             <ReaderButton phase={reader.phase} handlers={recordHandlers} />
           ) : (
-            <ControlPanel studio={studio} recordHandlers={recordHandlers}>
+            <ControlPanel controller={controller} recordHandlers={recordHandlers}>
               {areToolsInPanel && tools}
             </ControlPanel>
           )}
           <Fill>
             {reader.phase ? (
-              <ReaderExit onPress={() => void reader.exitView()} />
+              <ReaderExit reader={reader} />
             ) : (
               <ScreenHeader
                 title={snapshot.text.phrases[0].text}
@@ -123,28 +130,28 @@ function LoadedRecording({
               <ReadingPage
                 snapshot={project.snapshot}
                 transport={transport}
-                display={studio.display}
+                display={controller.display}
                 showsMarkers={isAuthoring}
-                isInteractive={isAuthoring && !isReading && isFocused}
+                isInteractive={isPageInteractive}
                 onPressPhrase={(phraseIndex) => {
                   transport.selectPhrase(phraseIndex);
-                  studio.narration.playPhrase(phraseIndex);
+                  controller.narration.playPhrase(phraseIndex);
                 }}
-                onOpenPhraseMenu={(phraseIndex) => openSheet({ name: 'phrase', phraseIndex })}
+                onOpenPhraseMenu={(phraseIndex) =>
+                  isPageInteractive && openSheet({ name: 'phrase', phraseIndex })
+                }
               />
             </Fill>
           </Fill>
         </Fill>
       </ScreenFrame>
-      <StudioSheets studio={studio} output={output} onOpenHelp={openHelp} />
+      <RecordingSheets controller={controller} output={output} onOpenHelp={openHelp} />
       {output.runningTask && <TaskProgress task={output.runningTask} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  controlsBelow: { flexDirection: 'column-reverse' },
-  controlsBeside: { flexDirection: 'row-reverse' },
   pageArea: { paddingHorizontal: GUTTER, paddingBottom: SPACE.sm },
   pageAreaWithoutTools: { paddingTop: SPACE.sm },
 });

@@ -11,6 +11,7 @@ import { RecordingScreen } from './RecordingScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { DARK_PALETTE } from '../config/colors';
 import { usePalette, useReduceMotion } from '../context/AppearanceContext';
+import { useIsCovered } from '../context/LayerContext';
 import type { RouteParams } from '../types/navigation';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -18,6 +19,7 @@ const Stack = createNativeStackNavigator<RouteParams>();
 export function ScreenStack(): ReactElement {
   const palette = usePalette();
   const reducesMotion = useReduceMotion();
+  const isCovered = useIsCovered();
   const isDark = palette === DARK_PALETTE;
   return (
     <NavigationContainer
@@ -30,6 +32,8 @@ export function ScreenStack(): ReactElement {
           headerShown: false,
           animation: reducesMotion ? 'none' : 'default',
           contentStyle: { backgroundColor: palette.page },
+          // A swipe would take a screen away from under its open sheet.
+          gestureEnabled: !isCovered,
           // From iOS 26 a swipe anywhere goes back, which would fight vertical text and sliders.
           fullScreenGestureEnabled: false,
         }}

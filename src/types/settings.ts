@@ -13,6 +13,7 @@ export const settingsSchema = z.object({
   publisher: z.string(),
   smilLayout: z.enum(['single', 'perPhrase']),
   playbackRate: z.number().min(0.5).max(2),
+  controlsFirst: z.boolean(),
   keyShortcuts: z.boolean(),
   /** Reader view ignores presses for this long after an accepted one. */
   readerDebounceMs: z.int().nonnegative(),

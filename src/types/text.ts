@@ -29,8 +29,6 @@ export interface Phrase {
   readonly text: string;
   readonly runs: readonly TextRun[];
   readonly paragraphIndex: number;
-  /** Index into `BookText.lines`. */
-  readonly lineIndex: number;
   /** Range in `normalizeText(body)`, markup included. For the title, the range in the title. */
   readonly sourceStart: number;
   readonly sourceEnd: number;

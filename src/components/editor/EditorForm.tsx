@@ -101,7 +101,7 @@ export function EditorForm({ editor, bodyEditing, bodyInputRef }: EditorFormProp
           onChangeText={(body) => updateDraft({ body })}
           style={[styles.body, { height: bodyHeight }]}
         />
-        <TextNotices editor={editor} onShowRange={bodyEditing.selectRange} />
+        <TextNotices editor={editor} bodyEditing={bodyEditing} />
       </Card>
       <EditorOptions
         direction={draft.direction}

@@ -1,23 +1,23 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { BodyEditing } from '../../hooks/useBodyEditing';
 import type { DraftEditor } from '../../hooks/useDraft';
 import { convertToFullWidth, listHalfWidthCharacters } from '../../lib/editing/fullWidth';
 import { findTextProblems } from '../../lib/editing/textProblems';
 import { canTidyText, tidyTextFields, type TextFields } from '../../lib/editing/tidyText';
-import type { TextRange } from '../../lib/text/markup';
 import { truncateText } from '../../lib/text/truncateText';
 import { Banner } from '../Banner';
 
 interface TextNoticesProps {
   readonly editor: DraftEditor;
-  readonly onShowRange: (range: TextRange) => void;
+  readonly bodyEditing: BodyEditing;
 }
 
 /** Offers to tidy or widen the text, and points at markup that needs the user's attention. */
 export function TextNotices({
-  editor: { draft, settledDraft, updateDraft },
-  onShowRange,
+  editor: { draft, settledDraft },
+  bodyEditing: { replaceBody, selectRange },
 }: TextNoticesProps): ReactElement {
   const { t } = useTranslation();
   const [lastTidy, setLastTidy] = useState<{ before: TextFields; after: TextFields } | null>(null);
@@ -35,11 +35,11 @@ export function TextNotices({
   function tidyDraft(): void {
     const after = tidyTextFields(draft);
     setLastTidy({ before: draft, after });
-    updateDraft(after);
+    replaceBody(after);
   }
 
   function undoTidy({ before, after }: { before: TextFields; after: TextFields }): void {
-    updateDraft({
+    replaceBody({
       body: before.body,
       title: draft.title === after.title ? before.title : draft.title,
       author: draft.author === after.author ? before.author : draft.author,
@@ -86,7 +86,7 @@ export function TextNotices({
             action={{
               label: t('editor.show_problem'),
               testID: `${testID}-show`,
-              onPress: () => onShowRange(problem),
+              onPress: () => selectRange(problem),
             }}
           />
         );
@@ -102,7 +102,7 @@ export function TextNotices({
             label: t('editor.convert_full_width'),
             testID: 'editor-convert',
             onPress: () =>
-              updateDraft({
+              replaceBody({
                 title: convertToFullWidth(draft.title),
                 body: convertToFullWidth(draft.body),
               }),

@@ -25,7 +25,7 @@ export function UnspokenPiece({ piece }: PieceProps): ReactElement {
   const page = usePage();
   return (
     <View style={positionPiece(page, piece)}>
-      <Glyphs piece={piece} color={page.inkPalette.text} />
+      <Glyphs piece={piece} color={page.foregroundPalette.text} />
     </View>
   );
 }
@@ -65,12 +65,16 @@ export function PhrasePiece({
       onPressIn={() => page.pressedPhraseIndex.setState(phraseIndex)}
       onPressOut={() => page.pressedPhraseIndex.setState(null)}
       onPress={() => page.onPressPhrase(phraseIndex)}
-      style={[styles.phrase, positionPiece(page, piece), { outlineColor: page.inkPalette.primary }]}
+      style={[
+        styles.phrase,
+        positionPiece(page, piece),
+        { outlineColor: page.foregroundPalette.primary },
+      ]}
     >
       {(cursorKind || isPressed) && <Highlight piece={piece} isActive={cursorKind === 'active'} />}
       <Glyphs
         piece={piece}
-        color={page.inkPalette[cursorKind === 'active' ? 'highlightText' : 'text']}
+        color={page.foregroundPalette[cursorKind === 'active' ? 'highlightText' : 'text']}
       />
       {isPhraseStart && page.showsMarkers && status !== 'missing' && (
         <PhraseMarker phraseIndex={phraseIndex} status={status} />
@@ -80,7 +84,7 @@ export function PhrasePiece({
 }
 
 function Highlight({ piece, isActive }: PieceProps & { readonly isActive: boolean }): ReactElement {
-  const { axes, em, layout, inkPalette } = usePage();
+  const { axes, em, layout, foregroundPalette } = usePage();
   const { rubyStart, baseStart, rubySize } = layout.metrics;
   const blockOffset = Math.max(
     0,
@@ -101,8 +105,8 @@ function Highlight({ piece, isActive }: PieceProps & { readonly isActive: boolea
         styles.highlight,
         {
           borderRadius: HIGHLIGHT_RADIUS * em,
-          borderColor: inkPalette[isActive ? 'highlightEdge' : 'primary'],
-          backgroundColor: inkPalette[isActive ? 'highlight' : 'tint'],
+          borderColor: foregroundPalette[isActive ? 'highlightEdge' : 'primary'],
+          backgroundColor: foregroundPalette[isActive ? 'highlight' : 'tint'],
         },
       ]}
     />

@@ -22,7 +22,7 @@ export interface Page {
   /** The font size in points. */
   readonly em: number;
   /** The colours that suit the paper, which may differ from the app's. */
-  readonly inkPalette: Palette;
+  readonly foregroundPalette: Palette;
   readonly focusView: boolean;
   readonly showsMarkers: boolean;
   readonly isInteractive: boolean;

@@ -23,7 +23,7 @@ interface PhraseMarkerProps {
 }
 
 export function PhraseMarker({ phraseIndex, status }: PhraseMarkerProps): ReactElement {
-  const { axes, em, layout, inkPalette } = usePage();
+  const { axes, em, layout, foregroundPalette } = usePage();
   const { color, isFilled, isDiamond } = MARKERS[status];
   const box = {
     inlineOffset: MARKER_GAP,
@@ -38,8 +38,8 @@ export function PhraseMarker({ phraseIndex, status }: PhraseMarkerProps): ReactE
         toBoxStyle(axes, em, box),
         isDiamond ? styles.diamond : styles.circle,
         {
-          borderColor: inkPalette[color],
-          backgroundColor: inkPalette[isFilled ? color : 'transparent'],
+          borderColor: foregroundPalette[color],
+          backgroundColor: foregroundPalette[isFilled ? color : 'transparent'],
         },
       ]}
     />

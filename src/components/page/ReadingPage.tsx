@@ -48,7 +48,7 @@ export function ReadingPage({
   const axes = PAGE_AXES[direction];
   const em = PixelRatio.roundToNearestPixel(display.fontSize);
   const paper = paperColor === 'default' ? null : PAPERS[paperColor];
-  const inkPalette = paper?.palette ?? palette;
+  const foregroundPalette = paper?.palette ?? palette;
   const lineLength = frame && Math.max(1, (frame[axes.inlineSize] - 2 * PAGE_MARGIN) / em);
   const viewportBlockSize = (frame?.[axes.blockSize] ?? 0) / em;
 
@@ -88,7 +88,7 @@ export function ReadingPage({
         phrases: text.phrases,
         axes,
         em,
-        inkPalette,
+        foregroundPalette,
         focusView,
         showsMarkers,
         isInteractive,
@@ -101,7 +101,7 @@ export function ReadingPage({
       text,
       axes,
       em,
-      inkPalette,
+      foregroundPalette,
       focusView,
       showsMarkers,
       isInteractive,

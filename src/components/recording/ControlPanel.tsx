@@ -7,31 +7,39 @@ import { TransportRow } from './TransportRow';
 import type { Palette } from '../../config/colors';
 import { GUTTER, SPACE } from '../../config/spacing';
 import { useStyles } from '../../context/AppearanceContext';
-import { STUDIO_MODES, type StudioProps } from '../../hooks/useStudio';
-import type { RecordButtonHandlers } from '../../hooks/useStudioInput';
+import { useControlsDirection } from '../../hooks/useControlsDirection';
+import { RECORDING_MODES, type ControllerProps } from '../../hooks/useRecordingController';
+import type { RecordButtonHandlers } from '../../hooks/useRecordingInput';
 import { useWindowShape } from '../../hooks/useWindowShape';
 import { SegmentedControl } from '../SegmentedControl';
 
 const SIDE_PANEL_WIDTH = 300;
 
-interface ControlPanelProps extends StudioProps, PropsWithChildren {
+interface ControlPanelProps extends ControllerProps, PropsWithChildren {
   readonly recordHandlers: RecordButtonHandlers;
 }
 
 /** A bar below the page, or a column beside it in a short window. `children` scroll with its options. */
 export function ControlPanel({
-  studio,
+  controller,
   recordHandlers,
   children,
 }: ControlPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const shape = useWindowShape();
+  const getControlsDirection = useControlsDirection();
   const isWide = shape === 'wide';
   return (
-    <View style={[styles.panel, styles[shape]]}>
+    <View
+      style={[
+        styles.panel,
+        styles[shape],
+        { flexDirection: getControlsDirection(isWide ? 'row' : 'column') },
+      ]}
+    >
       <View style={[styles.transport, isWide && styles.wideTransport]}>
-        <TransportRow studio={studio} recordHandlers={recordHandlers} />
+        <TransportRow controller={controller} recordHandlers={recordHandlers} />
       </View>
       <ScrollView
         tabIndex={-1}
@@ -39,17 +47,17 @@ export function ControlPanel({
         contentContainerStyle={[styles.options, isWide && styles.wideOptions]}
       >
         <View style={isWide && styles.wideStatus}>
-          <StatusLine studio={studio} />
+          <StatusLine controller={controller} />
         </View>
         <SegmentedControl
           label={t('recording.mode')}
           isLabelHidden
           testID="recording-mode"
-          options={STUDIO_MODES}
+          options={RECORDING_MODES}
           getOptionLabel={(mode) => t(`recording.mode_${mode}`)}
-          value={studio.mode}
-          disabled={studio.isReading}
-          onChange={(mode) => void studio.switchMode(mode)}
+          value={controller.mode}
+          disabled={controller.isReading}
+          onChange={(mode) => void controller.switchMode(mode)}
         />
         {children}
       </ScrollView>
@@ -59,15 +67,13 @@ export function ControlPanel({
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    // Reversed so that Record comes first in the focus order and sits nearest the thumb.
     panel: {
-      flexDirection: 'column-reverse',
       borderColor: palette.border,
       backgroundColor: palette.card,
     },
     narrow: { maxHeight: '45%', borderTopWidth: 1 },
     short: { width: SIDE_PANEL_WIDTH, maxWidth: '50%', borderLeftWidth: 1 },
-    wide: { flexDirection: 'row-reverse', borderTopWidth: 1 },
+    wide: { borderTopWidth: 1 },
     transport: { paddingHorizontal: GUTTER, paddingVertical: SPACE.sm },
     wideTransport: { width: '40%' },
     options: { gap: SPACE.sm, paddingHorizontal: GUTTER, paddingTop: SPACE.sm, paddingBottom: 2 },

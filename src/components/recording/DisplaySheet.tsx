@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StudioProps } from '../../hooks/useStudio';
+import type { ControllerProps } from '../../hooks/useRecordingController';
 import { readingComfortSchema, type ReadingComfort } from '../../types/project';
 import { FontSizeSlider } from '../BookOptions';
 import { RowGroup, ToggleRow } from '../Rows';
@@ -11,8 +11,8 @@ import { Sheet } from '../Sheet';
 const COMFORT_FIELDS = readingComfortSchema.shape;
 
 export function DisplaySheet({
-  studio: { display, updateDisplay, closeSheet },
-}: StudioProps): ReactElement {
+  controller: { display, updateDisplay, closeSheet },
+}: ControllerProps): ReactElement {
   const { t } = useTranslation();
   const { comfort } = display;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StudioProps } from '../../hooks/useStudio';
+import type { ControllerProps } from '../../hooks/useRecordingController';
 import { Badge } from '../Badge';
 import { Card, Row } from '../Layout';
 import { InputSettings } from '../settings/InputSettings';
@@ -10,10 +10,10 @@ import { UiText } from '../UiText';
 
 const KEYS = ['space', 'enter', 'digit1', 'tab'] as const;
 
-export function KeysSheet({ studio }: StudioProps): ReactElement {
+export function KeysSheet({ controller }: ControllerProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('keys.title')} testID="keys" onClose={studio.closeSheet}>
+    <Sheet title={t('keys.title')} testID="keys" onClose={controller.closeSheet}>
       <Card>
         {KEYS.map((key) => (
           <Row key={key} wraps>

@@ -5,7 +5,7 @@ import { useSettings } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import type { StudioProps } from '../../hooks/useStudio';
+import type { ControllerProps } from '../../hooks/useRecordingController';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { formatBytes } from '../../lib/formatBytes';
 import { Section } from '../Layout';
@@ -15,13 +15,13 @@ import { Sheet } from '../Sheet';
 
 const PLAYBACK_RATES = [0.75, 1, 1.25, 1.5, 2];
 
-interface MoreSheetProps extends StudioProps {
+interface MoreSheetProps extends ControllerProps {
   readonly onShareProject: () => void;
   readonly onOpenHelp: () => void;
 }
 
 export function MoreSheet({
-  studio: { project, openSheet, closeSheet },
+  controller: { project, openSheet, closeSheet },
   onShareProject,
   onOpenHelp,
 }: MoreSheetProps): ReactElement {

@@ -6,7 +6,7 @@ import { MAX_LISTED_PHRASE_LENGTH } from '../../config/limits';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useConfirmation } from '../../hooks/useConfirmation';
-import type { StudioProps } from '../../hooks/useStudio';
+import type { ControllerProps } from '../../hooks/useRecordingController';
 import { getUndoTake } from '../../lib/clips/clipChanges';
 import { findClipToReview } from '../../lib/clips/clipIndex';
 import { createRange } from '../../lib/math';
@@ -21,17 +21,17 @@ import { ActionRow, RowGroup } from '../Rows';
 import { Sheet } from '../Sheet';
 import { UiText } from '../UiText';
 
-export interface PhraseSheetProps extends StudioProps {
+export interface PhraseSheetProps extends ControllerProps {
   readonly phraseIndex: number;
 }
 
 /** Everything that can be done to one phrase's recording. */
-export function PhraseSheet({ studio, phraseIndex }: PhraseSheetProps): ReactElement {
+export function PhraseSheet({ controller, phraseIndex }: PhraseSheetProps): ReactElement {
   const { t } = useTranslation();
   const { device } = useServices();
   const runAction = useAction();
   const confirmAction = useConfirmation();
-  const { project, snapshot, transport, narration, openSheet, closeSheet } = studio;
+  const { project, snapshot, transport, narration, openSheet, closeSheet } = controller;
   const phrase = snapshot.text.phrases[phraseIndex];
   const goodClip = snapshot.goodClips[phraseIndex];
   const clipToReview = findClipToReview(snapshot.clips, phraseIndex);

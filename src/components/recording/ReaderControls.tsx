@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { TransportButton } from './TransportButton';
 import { GUTTER, SPACE } from '../../config/spacing';
-import type { ReaderPhase } from '../../hooks/useReaderView';
-import type { RecordButtonHandlers } from '../../hooks/useStudioInput';
+import type { ReaderPhase, ReaderView } from '../../hooks/useReaderView';
+import type { RecordButtonHandlers } from '../../hooks/useRecordingInput';
 import { useWindowShape } from '../../hooks/useWindowShape';
-import { IconButton } from '../Button';
+import { Button, IconButton } from '../Button';
 
 const PHASE_ICONS = {
   ready: 'play',
@@ -29,7 +29,7 @@ export function ReaderButton({ phase, handlers }: ReaderButtonProps): ReactEleme
       <TransportButton
         {...handlers}
         size="reader"
-        color={isFinished ? 'calm' : 'primary'}
+        color={isFinished ? 'success' : 'primary'}
         icon={PHASE_ICONS[phase]}
         label={t(`reader.${phase}`)}
         spokenLabel={t(isFinished ? 'reader.finished' : 'reader.button_spoken')}
@@ -39,17 +39,27 @@ export function ReaderButton({ phase, handlers }: ReaderButtonProps): ReactEleme
   );
 }
 
-export function ReaderExit({ onPress }: { readonly onPress: () => void }): ReactElement {
+export function ReaderExit({ reader }: { readonly reader: ReaderView }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.exit}>
       <IconButton
-        icon="lock-closed-outline"
+        icon={reader.isUnlocked ? 'lock-open-outline' : 'lock-closed-outline'}
         color="textTertiary"
-        label={t('reader.exit')}
-        testID="reader-exit"
-        onPress={onPress}
+        label={t(reader.isUnlocked ? 'reader.lock' : 'reader.unlock')}
+        testID="reader-lock"
+        onPress={reader.toggleLock}
       />
+      {reader.isUnlocked && (
+        <Button
+          isCompact
+          variant="outline"
+          label={t('reader.exit')}
+          testID="reader-exit"
+          onPress={reader.exitView}
+          style={styles.exitButton}
+        />
+      )}
     </View>
   );
 }
@@ -58,5 +68,6 @@ const styles = StyleSheet.create({
   buttonArea: { padding: GUTTER },
   below: { height: '28%', minHeight: 180, paddingTop: SPACE.xs },
   beside: { width: '32%', paddingLeft: SPACE.xs },
-  exit: { alignItems: 'flex-start', paddingHorizontal: SPACE.sm },
+  exitButton: { flexShrink: 1 },
+  exit: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACE.sm },
 });

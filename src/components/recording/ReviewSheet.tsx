@@ -8,7 +8,7 @@ import type { Palette } from '../../config/colors';
 import { MAX_LISTED_PHRASE_LENGTH } from '../../config/limits';
 import { SPACE } from '../../config/spacing';
 import { useStyles } from '../../context/AppearanceContext';
-import type { StudioProps } from '../../hooks/useStudio';
+import type { ControllerProps } from '../../hooks/useRecordingController';
 import { truncateText } from '../../lib/text/truncateText';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
@@ -17,8 +17,8 @@ import { HelpText, UiText } from '../UiText';
 
 /** The phrases that are missing or marked. */
 export function ReviewSheet({
-  studio: { snapshot, transport, openSheet, closeSheet },
-}: StudioProps): ReactElement {
+  controller: { snapshot, transport, openSheet, closeSheet },
+}: ControllerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { missingIndices, flaggedIndices, phraseStatuses, text } = snapshot;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_MAIL_ATTACHMENT_BYTES } from '../../config/limits';
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
-import type { StudioProps } from '../../hooks/useStudio';
+import type { ControllerProps } from '../../hooks/useRecordingController';
 import { translateError } from '../../lib/errors';
 import { formatBytes } from '../../lib/formatBytes';
 import { measureBookFormats, type BookFormat } from '../../services/books/exportBook';
@@ -20,9 +20,9 @@ const FORMATS = [
 ] as const;
 
 export function ShareSheet({
-  studio: { project, closeSheet },
+  controller: { project, closeSheet },
   onShare,
-}: StudioProps & { readonly onShare: (format: BookFormat) => void }): ReactElement {
+}: ControllerProps & { readonly onShare: (format: BookFormat) => void }): ReactElement {
   const { t } = useTranslation();
   const { files } = useServices().device;
   const { value: sizes, error } = useAsyncValue(

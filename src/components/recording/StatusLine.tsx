@@ -6,7 +6,7 @@ import { TONE_TOKENS, type Tone } from '../../config/colors';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from '../../config/spacing';
 import { usePalette } from '../../context/AppearanceContext';
 import { useStore } from '../../hooks/useStore';
-import type { StudioProps } from '../../hooks/useStudio';
+import type { ControllerProps } from '../../hooks/useRecordingController';
 import { truncateText } from '../../lib/text/truncateText';
 import { Badge } from '../Badge';
 import { Icon, TONE_ICONS } from '../Icon';
@@ -18,20 +18,24 @@ import { HelpText, UiText } from '../UiText';
 const LISTED_MISSING_COUNT = 3;
 
 /** What is happening, or what is left to do. It keeps one height, so that the page never moves. */
-export function StatusLine({ studio }: StudioProps): ReactElement {
+export function StatusLine({ controller }: ControllerProps): ReactElement {
   return (
     <Row style={styles.line}>
       <Fill>
-        {studio.isReading ? <LiveStatus studio={studio} /> : <IdleStatus studio={studio} />}
+        {controller.isReading ? (
+          <LiveStatus controller={controller} />
+        ) : (
+          <IdleStatus controller={controller} />
+        )}
       </Fill>
-      <CountChip studio={studio} />
+      <CountChip controller={controller} />
     </Row>
   );
 }
 
-function LiveStatus({ studio }: StudioProps): ReactElement {
+function LiveStatus({ controller }: ControllerProps): ReactElement {
   const { t } = useTranslation();
-  const { activity } = studio;
+  const { activity } = controller;
   if (activity === 'starting' || activity === 'finishing') {
     return (
       <HelpText testID={`recording-${activity}`} numberOfLines={1}>
@@ -46,13 +50,13 @@ function LiveStatus({ studio }: StudioProps): ReactElement {
       ) : (
         <Badge tone="error" icon="radio-button-on" label={t('recording.live')} />
       )}
-      {activity === 'recording' && <LevelMeter studio={studio} />}
+      {activity === 'recording' && <LevelMeter controller={controller} />}
     </Row>
   );
 }
 
-function LevelMeter({ studio }: StudioProps): ReactElement {
-  const level = useStore(studio.transport.level);
+function LevelMeter({ controller }: ControllerProps): ReactElement {
+  const level = useStore(controller.transport.level);
   return (
     <Fill aria-hidden testID="recording-level">
       <ProgressBar fraction={level} color={level < 1 ? 'done' : 'danger'} thickness={10} />
@@ -61,8 +65,8 @@ function LevelMeter({ studio }: StudioProps): ReactElement {
 }
 
 function IdleStatus({
-  studio: { snapshot, mode, assessment, openSheet },
-}: StudioProps): ReactElement {
+  controller: { snapshot, mode, assessment, openSheet },
+}: ControllerProps): ReactElement {
   const { t } = useTranslation();
   const { missingIndices, flaggedIndices, text, project } = snapshot;
   if (mode === 'assessment' && assessment.results) {
@@ -120,7 +124,7 @@ function StatusButton({ tone, ...control }: ControlProps & { readonly tone: Tone
 }
 
 /** The position while reading or playing, and otherwise how many phrases are recorded. */
-function CountChip({ studio: { transport, snapshot, mode } }: StudioProps): ReactElement {
+function CountChip({ controller: { transport, snapshot, mode } }: ControllerProps): ReactElement {
   const cursor = useStore(transport.cursor);
   const { recordedCount, phraseCount } = snapshot.project;
   const idleCount = mode === 'authoring' ? recordedCount : 0;

@@ -1,23 +1,21 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { ColorToken } from '../../config/colors';
 import { RADIUS, SPACE } from '../../config/spacing';
 import { usePalette } from '../../context/AppearanceContext';
-import { useServices } from '../../context/ServicesContext';
 import { useInitialFocus } from '../../hooks/useInitialFocus';
+import { usePressTime } from '../../hooks/usePressTime';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
 import { UiText } from '../UiText';
-
-// A press event this soon after a touch ended belongs to that touch.
-const TOUCH_RELEASE_WINDOW_MS = 400;
 
 const COLORS = {
   danger: { fill: 'danger', text: 'onDanger' },
   primary: { fill: 'primary', text: 'onPrimary' },
   tint: { fill: 'tint', text: 'onTint' },
-  calm: { fill: 'successFill', text: 'successText' },
+  success: { fill: 'successFill', text: 'successText' },
 } satisfies Record<string, Record<'fill' | 'text', ColorToken>>;
 
 const SIZES = {
@@ -40,7 +38,7 @@ interface TransportButtonProps {
   readonly disabled?: boolean;
 }
 
-/** Acts when the finger lands, with the touch's own time. A switch or screen reader acts on press. */
+/** Acts when the finger lands, not when it lifts. */
 export function TransportButton({
   label,
   spokenLabel,
@@ -52,57 +50,35 @@ export function TransportButton({
   onPress,
   onFocusChange,
 }: TransportButtonProps): ReactElement {
-  const { clock } = useServices().device;
   const palette = usePalette();
   const ref = useInitialFocus(size !== 'side');
-  /** Infinite while a finger is down. */
-  const touchEndMsRef = useRef(-Infinity);
+  const press = usePressTime(onPress, disabled);
   const { fill, text } = COLORS[color];
 
-  // A button that its own press disables may never see that touch end.
-  useEffect(() => {
-    touchEndMsRef.current = -Infinity;
-  }, [disabled]);
-
-  function handleTouchStart(event: GestureResponderEvent): boolean {
-    if (!disabled) {
-      touchEndMsRef.current = Infinity;
-      onPress(clock.convertTouchTime(event.nativeEvent.timestamp));
-    }
-    // The button still becomes the responder, and so shows that it is pressed.
-    return false;
-  }
-
-  function handlePressOut(): void {
-    touchEndMsRef.current = Math.min(touchEndMsRef.current, clock.getTimeMs());
-  }
-
-  function handlePress(): void {
-    const timeMs = clock.getTimeMs();
-    if (timeMs - touchEndMsRef.current > TOUCH_RELEASE_WINDOW_MS) onPress(timeMs);
-  }
-
   return (
-    <View
-      onStartShouldSetResponderCapture={handleTouchStart}
-      style={size !== 'side' && styles.growing}
-    >
-      <Touchable
-        ref={ref}
-        label={spokenLabel ?? label}
-        testID={testID}
-        disabled={disabled}
-        onPress={handlePress}
-        onPressOut={handlePressOut}
-        onFocusChange={onFocusChange}
-        style={[styles.button, styles[size], { backgroundColor: palette[fill] }]}
+    <GestureDetector gesture={press.gesture}>
+      <View
+        collapsable={false}
+        onStartShouldSetResponderCapture={press.onTouchCapture}
+        style={size !== 'side' && styles.growing}
       >
-        <Icon name={icon} color={text} size={SIZES[size].iconSize} />
-        <UiText variant={SIZES[size].textVariant} color={text} isCentered>
-          {label}
-        </UiText>
-      </Touchable>
-    </View>
+        <Touchable
+          ref={ref}
+          label={spokenLabel ?? label}
+          testID={testID}
+          disabled={disabled}
+          onPress={press.onPress}
+          onPressOut={press.onTouchEnd}
+          onFocusChange={onFocusChange}
+          style={[styles.button, styles[size], { backgroundColor: palette[fill] }]}
+        >
+          <Icon name={icon} color={text} size={SIZES[size].iconSize} />
+          <UiText variant={SIZES[size].textVariant} color={text} isCentered>
+            {label}
+          </UiText>
+        </Touchable>
+      </View>
+    </GestureDetector>
   );
 }
 

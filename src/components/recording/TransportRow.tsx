@@ -4,17 +4,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { TransportButton } from './TransportButton';
 import { SPACE } from '../../config/spacing';
-import type { Studio } from '../../hooks/useStudio';
-import type { RecordButtonHandlers } from '../../hooks/useStudioInput';
+import type { RecordingController } from '../../hooks/useRecordingController';
+import type { RecordButtonHandlers } from '../../hooks/useRecordingInput';
 
 interface TransportRowProps {
-  readonly studio: Studio;
+  readonly controller: RecordingController;
   readonly recordHandlers: RecordButtonHandlers;
 }
 
-export function TransportRow({ studio, recordHandlers }: TransportRowProps): ReactElement {
+export function TransportRow({ controller, recordHandlers }: TransportRowProps): ReactElement {
   const { t } = useTranslation();
-  const { mode, isReading, activity, transport } = studio;
+  const { mode, isReading, activity, transport } = controller;
   const idleIcon = mode === 'authoring' ? 'mic' : 'stopwatch';
   return (
     <View style={styles.buttons}>
@@ -26,7 +26,7 @@ export function TransportRow({ studio, recordHandlers }: TransportRowProps): Rea
         label={t(isReading ? 'recording.next' : `recording.start_${mode}`)}
         spokenLabel={t(`recording.start_${mode}_spoken`)}
         testID="recording-record"
-        disabled={!studio.canRecord}
+        disabled={!controller.canRecord}
       />
       <TransportButton
         size="side"
@@ -43,8 +43,8 @@ export function TransportRow({ studio, recordHandlers }: TransportRowProps): Rea
         icon="play"
         label={t('recording.play')}
         testID="recording-play"
-        disabled={isReading || studio.snapshot.project.recordedCount === 0}
-        onPress={() => void studio.narration.playOnward()}
+        disabled={isReading || controller.snapshot.project.recordedCount === 0}
+        onPress={() => void controller.narration.playOnward()}
       />
     </View>
   );

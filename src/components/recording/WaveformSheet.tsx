@@ -16,9 +16,9 @@ const STEP_SAMPLES = msToSamples(40);
 const MIN_CLIP_SAMPLES = msToSamples(40);
 
 /** Trims a clip, or moves the cut that it shares with a neighbour from the same reading. */
-export function WaveformSheet({ studio, phraseIndex }: PhraseSheetProps): ReactElement {
+export function WaveformSheet({ controller, phraseIndex }: PhraseSheetProps): ReactElement {
   const { t } = useTranslation();
-  const edit = useClipEdit(studio, phraseIndex);
+  const edit = useClipEdit(controller, phraseIndex);
   const { clips, range, maxSample } = edit;
   const isTrim = edit.target === 'trim';
 

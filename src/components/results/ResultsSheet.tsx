@@ -8,7 +8,7 @@ import { ResultRowView } from './ResultRowView';
 import { ResultsTools } from './ResultsTools';
 import { SPACE } from '../../config/spacing';
 import type { ReadingResults } from '../../hooks/useAssessment';
-import type { StudioProps } from '../../hooks/useStudio';
+import type { ControllerProps } from '../../hooks/useRecordingController';
 import { measurePhrases } from '../../lib/assessment/readingMetrics';
 import { createResultsView } from '../../lib/assessment/resultsView';
 import { getBookLanguage } from '../../lib/text/language';
@@ -23,11 +23,11 @@ import { HelpText } from '../UiText';
 const STRAY_TAP_GUARD_MS = 900;
 
 export function ResultsSheet({
-  studio,
+  controller,
   results,
-}: StudioProps & { readonly results: ReadingResults }): ReactElement {
+}: ControllerProps & { readonly results: ReadingResults }): ReactElement {
   const { t } = useTranslation();
-  const { assessment, snapshot, closeSheet } = studio;
+  const { assessment, snapshot, closeSheet } = controller;
   const { phrases } = snapshot.text;
   const { session, miscues, earlierDurations } = results;
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
@@ -68,7 +68,7 @@ export function ResultsSheet({
       onClose={closeSheet}
       footer={
         <>
-          <ResultsTools studio={studio} results={results} view={view} />
+          <ResultsTools controller={controller} results={results} view={view} />
           <Button
             grows
             icon="share-outline"

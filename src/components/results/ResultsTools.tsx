@@ -5,21 +5,21 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import type { ReadingResults } from '../../hooks/useAssessment';
-import type { StudioProps } from '../../hooks/useStudio';
+import type { ControllerProps } from '../../hooks/useRecordingController';
 import type { ResultsView } from '../../lib/assessment/resultsView';
 import { getResultBaseName } from '../../lib/assessment/writeCsv';
 import { writeReport } from '../../lib/assessment/writeReport';
 import { pickEarlierReading } from '../../services/assessmentFiles';
 import { Toolbar, ToolButton } from '../Toolbar';
 
-interface ResultsToolsProps extends StudioProps {
+interface ResultsToolsProps extends ControllerProps {
   readonly results: ReadingResults;
   readonly view: ResultsView;
 }
 
 /** The report and the comparison. */
 export function ResultsTools({
-  studio: { snapshot, assessment },
+  controller: { snapshot, assessment },
   results,
   view,
 }: ResultsToolsProps): ReactElement {

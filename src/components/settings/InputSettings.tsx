@@ -25,6 +25,14 @@ export function InputSettings({ testID }: { readonly testID: string }): ReactEle
         value={settings.keyShortcuts}
         onChange={(keyShortcuts) => updateSettings({ keyShortcuts })}
       />
+      <ToggleRow
+        icon="arrow-up-circle-outline"
+        label={t('settings.controls_first')}
+        description={t('settings.controls_first_help')}
+        testID={`${testID}-controls-first`}
+        value={settings.controlsFirst}
+        onChange={(controlsFirst) => updateSettings({ controlsFirst })}
+      />
       <ContentRow>
         <Stepper
           label={t('settings.debounce')}

@@ -1,5 +1,6 @@
 import type { RecordedReading } from '../../types/clip';
 import type { Phrase } from '../../types/text';
+import { sumBy } from '../math';
 
 /** The text that a phrase hash covers. Width and white space do not change what is spoken. */
 export function toSpokenText(text: string): string {
@@ -36,7 +37,7 @@ export function hasSameReadings(
 
     const overlapping = current.slice(firstIndex, endIndex);
     const currentReading = overlapping.map((ruby) => ruby.reading).join('');
-    const baseLength = overlapping.reduce((sum, ruby) => sum + ruby.end - ruby.start, 0);
+    const baseLength = sumBy(overlapping, (ruby) => ruby.end - ruby.start);
     if (baseLength === end - start) return currentReading === reading;
     return baseLength > end - start
       ? currentReading.includes(reading)

@@ -1,5 +1,6 @@
 import { MAX_MEDIA_COUNT, MAX_MEDIA_PARAGRAPH_INDEX, MAX_VIDEO_COUNT } from '../../config/limits';
 import type { MediaItem } from '../../types/project';
+import { clamp } from '../math';
 
 /** Empty when the picker is blocked. */
 export function getAllowedMediaKinds(media: readonly MediaItem[]): MediaItem['kind'][] {
@@ -9,7 +10,7 @@ export function getAllowedMediaKinds(media: readonly MediaItem[]): MediaItem['ki
 }
 
 export function getLastMediaParagraph(paragraphCount: number): number {
-  return Math.max(1, Math.min(paragraphCount, MAX_MEDIA_PARAGRAPH_INDEX));
+  return clamp(paragraphCount, 1, MAX_MEDIA_PARAGRAPH_INDEX);
 }
 
 /** Sorts items into reading order. An item past the end of the text moves to its last paragraph. */

@@ -46,7 +46,6 @@ export function parseBookText(source: BookSource): BookText {
         text: line.baseText.slice(start, end),
         runs,
         paragraphIndex,
-        lineIndex: lines.length,
         sourceStart: lineOffset + sourceStart,
         sourceEnd: lineOffset + sourceEnd,
       });

@@ -19,7 +19,7 @@ export interface AppEnvironment {
   openSystemSettings(): Promise<void>;
   /** Keeps the display on until the returned function is called. */
   keepScreenAwake(): () => void;
-  /** Reports when the app leaves or returns to the foreground. */
+  /** Reports when the app leaves the foreground or the system covers it, and when it returns. */
   subscribeToForeground(listener: (isForeground: boolean) => void): () => void;
   /** Reports uncaught JavaScript errors. The platform's own handling still runs. */
   subscribeToUncaughtErrors(listener: (error: unknown) => Promise<void>): () => void;
@@ -34,6 +34,6 @@ export interface FocusTarget {
 export interface Accessibility {
   /** Speaks the message if a screen reader is running. */
   announceMessage(message: string): void;
-  /** Moves keyboard and screen-reader focus to the view. */
+  /** Moves screen-reader focus to the view, and keyboard focus where the platform allows it. */
   moveFocus(target: FocusTarget): void;
 }

@@ -44,7 +44,7 @@ export async function scanLibrary({ device, records }: ProjectContext): Promise<
     if (result.status === 'ok') {
       projects.push(result.value);
     } else if (result.status !== 'missing') {
-      const { title } = salvageFields((await records.readRemains(id)).summary);
+      const { title } = salvageFields((await records.readPartialRecord(id)).summary);
       unreadableProjects.push({ id, reason: result.status, title });
     }
   }

@@ -11,7 +11,7 @@ import type { KeyValueStore } from '../device/storage';
 import { getKey, ORDER_KEY } from '../storage/keys';
 import { RecordTable, unwrapResult, type ReadResult } from '../storage/recordTable';
 
-export interface ProjectRemains {
+export interface PartialProject {
   /** Unvalidated. */
   readonly summary: unknown;
   readonly body: string | undefined;
@@ -66,9 +66,9 @@ export class ProjectRecords {
     return this.mediaTable.writeRecord(getKey('media', projectId), null, media);
   }
 
-  async readRemains(projectId: string): Promise<ProjectRemains> {
-    const project = await this.projectTable.readRemains(getKey('project', projectId));
-    const media = await this.mediaTable.readRemains(getKey('media', projectId));
+  async readPartialRecord(projectId: string): Promise<PartialProject> {
+    const project = await this.projectTable.readPartialRecord(getKey('project', projectId));
+    const media = await this.mediaTable.readPartialRecord(getKey('media', projectId));
     return { summary: project.header, body: project.payload, media: [...(media.payload ?? [])] };
   }
 

@@ -28,23 +28,23 @@ export async function readSalvageableData(
   projectId: string,
   fallbackTitle: string,
 ): Promise<ProjectData> {
-  const remains = await records.readRemains(projectId);
+  const partialProject = await records.readPartialRecord(projectId);
   const list = await new ClipJournal(device.keyValueStore, projectId).readList().catch(() => null);
   const clips = list?.clips ?? (await readSidecars(device.files, projectId));
-  const fields = salvageFields(remains.summary);
+  const fields = salvageFields(partialProject.summary);
   const titleClip = clips.find((clip) => clip.phraseIndex === 0);
   const draft = {
     ...createEmptyDraft(projectId, settings.getState()),
     ...fields,
     title: fields.title || titleClip?.phraseExcerpt || fallbackTitle,
-    body: remains.body ?? joinClipTexts(clips),
+    body: partialProject.body ?? joinClipTexts(clips),
   };
   const project = createProject(
     draft,
     settings.getState().defaultFontSize,
     new Date().toISOString(),
   );
-  return { project, media: remains.media, clips };
+  return { project, media: partialProject.media, clips };
 }
 
 function joinClipTexts(clips: readonly Clip[]): string {

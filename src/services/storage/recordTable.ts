@@ -87,7 +87,7 @@ export class RecordTable<Header, Payload> {
   }
 
   /** Whatever is left of a damaged record: its unvalidated header, and its payload if valid. */
-  async readRemains(key: string): Promise<StoredRecord<unknown, Payload | undefined>> {
+  async readPartialRecord(key: string): Promise<StoredRecord<unknown, Payload | undefined>> {
     const [row] = await this.store.getItems([key]).catch(() => [null]);
     const head = parseJson(row ?? '', headSchema);
     const payload = head && (await this.readPayload(key, head).catch(() => undefined));

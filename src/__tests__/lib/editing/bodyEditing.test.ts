@@ -132,7 +132,9 @@ describe('splitting and joining by hand', () => {
       fc.property(proseArbitrary, fc.nat(), (body, seed) => {
         const { phrases } = parseBody(body);
         const index = 1 + (seed % Math.max(1, phrases.length - 2));
-        fc.pre(phrases.length > 2 && phrases[index].lineIndex === phrases[index + 1].lineIndex);
+        fc.pre(
+          phrases.length > 2 && phrases[index].paragraphIndex === phrases[index + 1].paragraphIndex,
+        );
         expect(parseBody(joinWithNext(body, index)).phrases).toHaveLength(phrases.length - 1);
       }),
       { numRuns: 300 },

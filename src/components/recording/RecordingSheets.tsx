@@ -9,47 +9,57 @@ import { ReviewSheet } from './ReviewSheet';
 import { ShareSheet } from './ShareSheet';
 import { WaveformSheet } from './WaveformSheet';
 import type { BookOutput } from '../../hooks/useBookOutput';
-import type { StudioProps } from '../../hooks/useStudio';
+import type { ControllerProps } from '../../hooks/useRecordingController';
 import { Icon } from '../Icon';
 import { ResultsSheet } from '../results/ResultsSheet';
 import { GradientPanel } from '../TaskProgress';
 
-interface StudioSheetsProps extends StudioProps {
+interface RecordingSheetsProps extends ControllerProps {
   readonly output: BookOutput;
   readonly onOpenHelp: () => void;
 }
 
 /** The Recording screen's open sheet, if any. */
-export function StudioSheets({
-  studio,
+export function RecordingSheets({
+  controller,
   output,
   onOpenHelp,
-}: StudioSheetsProps): ReactElement | null {
+}: RecordingSheetsProps): ReactElement | null {
   const { t } = useTranslation();
-  const { sheet, assessment } = studio;
+  const { sheet, assessment } = controller;
   switch (sheet?.name) {
     case undefined:
       return null;
     case 'display':
-      return <DisplaySheet studio={studio} />;
+      return <DisplaySheet controller={controller} />;
     case 'more':
       return (
-        <MoreSheet studio={studio} onShareProject={output.shareProject} onOpenHelp={onOpenHelp} />
+        <MoreSheet
+          controller={controller}
+          onShareProject={output.shareProject}
+          onOpenHelp={onOpenHelp}
+        />
       );
     case 'keys':
-      return <KeysSheet studio={studio} />;
+      return <KeysSheet controller={controller} />;
     case 'review':
-      return <ReviewSheet studio={studio} />;
+      return <ReviewSheet controller={controller} />;
     case 'phrase':
       return (
-        <PhraseSheet key={sheet.phraseIndex} studio={studio} phraseIndex={sheet.phraseIndex} />
+        <PhraseSheet
+          key={sheet.phraseIndex}
+          controller={controller}
+          phraseIndex={sheet.phraseIndex}
+        />
       );
     case 'waveform':
-      return <WaveformSheet studio={studio} phraseIndex={sheet.phraseIndex} />;
+      return <WaveformSheet controller={controller} phraseIndex={sheet.phraseIndex} />;
     case 'share':
-      return <ShareSheet studio={studio} onShare={output.shareBook} />;
+      return <ShareSheet controller={controller} onShare={output.shareBook} />;
     case 'results':
-      return assessment.results && <ResultsSheet studio={studio} results={assessment.results} />;
+      return (
+        assessment.results && <ResultsSheet controller={controller} results={assessment.results} />
+      );
     case 'built':
       return (
         <GradientPanel
@@ -61,12 +71,12 @@ export function StudioSheets({
           mainAction={{
             label: t('share.title'),
             testID: 'build-share',
-            onPress: () => studio.openSheet({ name: 'share' }),
+            onPress: () => controller.openSheet({ name: 'share' }),
           }}
           dismissAction={{
             label: t('common.done'),
             testID: 'build-done',
-            onPress: studio.closeSheet,
+            onPress: controller.closeSheet,
           }}
         />
       );

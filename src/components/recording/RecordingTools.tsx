@@ -5,28 +5,28 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/spacing';
 import { useServices, useSettings } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
-import type { StudioProps } from '../../hooks/useStudio';
+import type { ControllerProps } from '../../hooks/useRecordingController';
 import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { Banner } from '../Banner';
 import { Toolbar, ToolButton } from '../Toolbar';
 
-interface StudioToolsProps extends StudioProps {
+interface RecordingToolsProps extends ControllerProps {
   readonly onEditText: () => void;
   readonly onEnterReaderView: () => void;
 }
 
 /** The toolbar and the notices above the page. */
-export function StudioTools({
-  studio,
+export function RecordingTools({
+  controller,
   onEditText,
   onEnterReaderView,
-}: StudioToolsProps): ReactElement {
+}: RecordingToolsProps): ReactElement {
   const { t } = useTranslation();
   const { environment } = useServices().device;
   const { hasSeenRecordingIntro } = useSettings();
   const updateSettings = useUpdateSettings();
   const runAction = useAction();
-  const { isReading, openSheet, transport, canRecord } = studio;
+  const { isReading, openSheet, transport, canRecord } = controller;
   return (
     <View style={styles.tools}>
       <Toolbar>
@@ -49,7 +49,7 @@ export function StudioTools({
           label={t('recording.phrase')}
           spokenLabel={t('phrase.menu')}
           testID="recording-options"
-          disabled={isReading || studio.mode === 'assessment'}
+          disabled={isReading || controller.mode === 'assessment'}
           onPress={() =>
             openSheet({
               name: 'phrase',
@@ -85,7 +85,7 @@ export function StudioTools({
           }}
         />
       )}
-      {canRecord && !hasSeenRecordingIntro && studio.mode === 'authoring' && (
+      {canRecord && !hasSeenRecordingIntro && controller.mode === 'authoring' && (
         <Banner
           tone="info"
           testID="recording-intro"

@@ -15,15 +15,15 @@ import {
   type TransportActivity,
 } from '../services/recording/transport';
 
-export const STUDIO_MODES = ['authoring', 'assessment'] as const;
-export type StudioMode = (typeof STUDIO_MODES)[number];
+export const RECORDING_MODES = ['authoring', 'assessment'] as const;
+export type RecordingMode = (typeof RECORDING_MODES)[number];
 
-export type StudioSheet =
+export type RecordingSheet =
   | { readonly name: 'display' | 'more' | 'review' | 'keys' | 'built' | 'share' | 'results' }
   | { readonly name: 'phrase' | 'waveform'; readonly phraseIndex: number };
 
 /** The state of the Recording screen that its parts share. */
-export interface Studio {
+export interface RecordingController {
   readonly project: OpenProject;
   readonly snapshot: ProjectSnapshot;
   readonly transport: Transport;
@@ -32,30 +32,30 @@ export interface Studio {
   readonly isReading: boolean;
   readonly narration: Narration;
   readonly assessment: Assessment;
-  readonly mode: StudioMode;
-  readonly switchMode: (mode: StudioMode) => Promise<void>;
+  readonly mode: RecordingMode;
+  readonly switchMode: (mode: RecordingMode) => Promise<void>;
   readonly display: ProjectDisplay;
   readonly updateDisplay: (display: ProjectDisplay) => void;
-  readonly sheet: StudioSheet | null;
-  readonly openSheet: (sheet: StudioSheet) => void;
+  readonly sheet: RecordingSheet | null;
+  readonly openSheet: (sheet: RecordingSheet) => void;
   readonly closeSheet: () => void;
   readonly canRecord: boolean;
   /** Starts a reading, or moves it on to the next phrase. */
   readonly pressRecord: (timeMs: number) => void;
 }
 
-export interface StudioProps {
-  readonly studio: Studio;
+export interface ControllerProps {
+  readonly controller: RecordingController;
 }
 
-export function useStudio(project: OpenProject): Studio {
+export function useRecordingController(project: OpenProject): RecordingController {
   const { device, mp3Cache } = useServices();
   const isFocused = useIsFocused();
   const runAction = useAction();
   const snapshot = useStore(project.snapshot);
   const [transport] = useState(() => new Transport(device, project));
-  const [mode, setMode] = useState<StudioMode>('authoring');
-  const [sheet, setSheet] = useState<StudioSheet | null>(null);
+  const [mode, setMode] = useState<RecordingMode>('authoring');
+  const [sheet, setSheet] = useState<RecordingSheet | null>(null);
   const [display, setDisplay] = useState<ProjectDisplay>({
     fontSize: snapshot.project.fontSize,
     comfort: snapshot.project.comfort,

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 
 import type { ReaderView } from './useReaderView';
 import { useShortcutKeys } from './useShortcutKeys';
-import type { Studio } from './useStudio';
+import type { RecordingController } from './useRecordingController';
 
 export interface RecordButtonHandlers {
   readonly onPress: (timeMs: number) => void;
@@ -11,13 +11,16 @@ export interface RecordButtonHandlers {
 }
 
 /** Routes the keys, the Record button and every kind of Back on the Recording screen. */
-export function useStudioInput(studio: Studio, reader: ReaderView): RecordButtonHandlers {
+export function useRecordingInput(
+  controller: RecordingController,
+  reader: ReaderView,
+): RecordButtonHandlers {
   const navigation = useNavigation();
-  const { transport, assessment, isReading } = studio;
+  const { transport, assessment, isReading } = controller;
   const isRecordFocusedRef = useRef(false);
   const isReaderView = reader.phase !== null;
 
-  useShortcutKeys(studio.activity === 'idle', ({ key, timeMs, hasFocusedControl }) => {
+  useShortcutKeys(controller.activity === 'idle', ({ key, timeMs, hasFocusedControl }) => {
     const isIdle = transport.activity.getState() === 'idle';
     const isOtherControlFocused = hasFocusedControl && !isRecordFocusedRef.current;
     if (isReaderView) {
@@ -25,19 +28,19 @@ export function useStudioInput(studio: Studio, reader: ReaderView): RecordButton
       if (isOtherControlFocused || key === 'digit1') return false;
       reader.pressButton(timeMs);
     } else if (key === 'digit1') {
-      void studio.narration.playOnward();
+      void controller.narration.playOnward();
     } else if (key === 'enter') {
       if (isIdle && hasFocusedControl) return false;
       transport.stopActivity(timeMs);
     } else {
       if (isIdle && isOtherControlFocused) return false;
-      studio.pressRecord(timeMs);
+      controller.pressRecord(timeMs);
     }
     return true;
   });
 
   usePreventRemove(isReaderView || isReading || assessment.results !== null, ({ data }) => {
-    if (isReaderView) void reader.exitView();
+    if (isReaderView) reader.toggleLock();
     // Back during a reading acts as Stop, so that the open phrase and any results are kept.
     else if (isReading) transport.stopActivity();
     else
@@ -47,7 +50,7 @@ export function useStudioInput(studio: Studio, reader: ReaderView): RecordButton
   });
 
   return {
-    onPress: isReaderView ? reader.pressButton : studio.pressRecord,
+    onPress: isReaderView ? reader.pressButton : controller.pressRecord,
     onFocusChange: (isFocused) => {
       isRecordFocusedRef.current = isFocused;
     },
