@@ -70,6 +70,11 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        {
+          selector:
+            'JSXText[value=/[^ \\n]|^ +$/], :matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal',
+          message: 'Literal text is untranslated, and is an error on phones outside a Text view.',
+        },
         { selector: 'Literal[regex.flags=/v/]', message: 'Hermes lacks the regex v flag.' },
         {
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',

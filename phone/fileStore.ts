@@ -63,6 +63,12 @@ export const fileStore: FileStore = {
       .map((entry) => ({ name: getEntryName(entry), isDirectory: entry instanceof Directory }));
   },
 
+  async listNames(path) {
+    // `list()` would create a native object for every entry.
+    const directory = new Directory(toDocumentUri(path));
+    return directory.exists ? (directory.info().files ?? []) : [];
+  },
+
   // iOS also counts the few bytes of each subdirectory's own entry.
   getSize: async (path) => findEntry(path)?.size ?? null,
   getFreeBytes: async () => Paths.availableDiskSpace,

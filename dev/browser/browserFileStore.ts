@@ -151,6 +151,10 @@ export class BrowserFileStore implements FileStore {
     return toDirectoryEntries(path, await findChildPaths(await this.beginRead(), path));
   }
 
+  async listNames(directory: string): Promise<string[]> {
+    return (await this.listDirectory(directory)).map((entry) => entry.name);
+  }
+
   async getSize(path: string): Promise<number | null> {
     const rows = await this.listFiles(path);
     return rows.length === 0 ? null : sumSizes(rows);

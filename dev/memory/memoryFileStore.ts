@@ -64,6 +64,10 @@ export class MemoryFileStore implements FileStore {
     return toDirectoryEntries(path, this.contents.keys());
   }
 
+  async listNames(directory: string): Promise<string[]> {
+    return (await this.listDirectory(directory)).map((entry) => entry.name);
+  }
+
   async getSize(path: string): Promise<number | null> {
     return this.listFilesUnder(path).length === 0 ? null : this.sumBytesUnder(path);
   }

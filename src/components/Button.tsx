@@ -14,7 +14,8 @@ const VARIANTS = {
   outline: { fill: 'card', text: 'text', edge: 'inputEdge' },
   ghost: { fill: 'transparent', text: 'primary', edge: 'transparent' },
   danger: { fill: 'danger', text: 'onDanger', edge: 'danger' },
-  onGradient: { fill: 'transparent', text: 'onGradient', edge: 'onGradient' },
+  primaryOnGradient: { fill: 'onGradient', text: 'gradientStart', edge: 'onGradient' },
+  outlineOnGradient: { fill: 'transparent', text: 'onGradient', edge: 'onGradient' },
 } satisfies Record<string, Record<'fill' | 'text' | 'edge', ColorToken>>;
 
 interface ButtonProps extends ControlProps {

@@ -113,6 +113,8 @@ const createStyles = (palette: Palette) =>
       width: '100%',
       maxWidth: MAX_DIALOG_WIDTH,
       borderRadius: RADIUS.xl,
+      borderWidth: 1,
+      borderColor: palette.border,
       backgroundColor: palette.card,
     },
     content: { padding: SPACE.xl },

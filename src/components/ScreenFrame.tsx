@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
@@ -9,8 +9,10 @@ import { Fill } from './Layout';
 import { UiText } from './UiText';
 import type { ColorToken, Palette } from '../config/colors';
 import { SPACE } from '../config/spacing';
+import { MAX_FONT_SCALE } from '../config/typography';
 import { usePalette, useStyles } from '../context/AppearanceContext';
 import { useIsCovered } from '../context/LayerContext';
+import { clamp } from '../lib/math';
 
 interface ScreenFrameProps extends PropsWithChildren {
   /** Fills the home-bar inset, so that a bottom bar seems to extend under it. */
@@ -48,6 +50,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const fontScale = clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
@@ -62,7 +65,7 @@ export function ScreenHeader({
         )}
         {leading}
       </View>
-      <UiText role="heading" variant="bodyBold" numberOfLines={1} isCentered>
+      <UiText role="heading" variant="bodyBold" numberOfLines={Math.round(fontScale)} isCentered>
         {title}
       </UiText>
       <View style={[styles.side, styles.trailing]}>{trailing}</View>

@@ -90,7 +90,7 @@ export function Sheet({
           </ScrollArea>
         ) : (
           <>
-            {header}{' '}
+            {header}
             {isList ? (
               <Fill>{children}</Fill>
             ) : (

@@ -97,8 +97,10 @@ export function GradientPanel({
             <UiText color="onGradient" isCentered>
               {message}
             </UiText>
-            {mainAction && <Button {...mainAction} variant="outline" style={styles.button} />}
-            <Button {...dismissAction} variant="onGradient" style={styles.button} />
+            {mainAction && (
+              <Button {...mainAction} variant="primaryOnGradient" style={styles.button} />
+            )}
+            <Button {...dismissAction} variant="outlineOnGradient" style={styles.button} />
           </ScrollArea>
         </SafeAreaView>
       </LinearGradient>

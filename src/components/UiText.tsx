@@ -10,7 +10,7 @@ import {
   type TypeVariant,
 } from '../config/typography';
 import { usePalette } from '../context/AppearanceContext';
-import { containsJapanese } from '../lib/text/language';
+import { containsJapanese, splitByScript } from '../lib/text/language';
 
 interface UiTextProps extends TextProps {
   readonly children: string;
@@ -19,6 +19,7 @@ interface UiTextProps extends TextProps {
   readonly isCentered?: boolean;
 }
 
+/** React Native takes one font family per text view, so Japanese runs are nested in their own. */
 export function UiText({
   children,
   variant = 'small',
@@ -31,7 +32,7 @@ export function UiText({
   const { size, weight } = TYPE_SCALE[variant];
   const textStyle: TextStyle = {
     color: palette[color],
-    fontFamily: FONT_FAMILIES[containsJapanese(children) ? 'japanese' : 'latin'][weight],
+    fontFamily: FONT_FAMILIES.latin[weight],
     fontSize: size,
     lineHeight: size * LINE_HEIGHT_RATIO,
     textAlign: isCentered ? 'center' : 'left',
@@ -39,7 +40,15 @@ export function UiText({
   };
   return (
     <Text maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} style={[textStyle, style]}>
-      {children}
+      {splitByScript(children).map((run, index) =>
+        containsJapanese(run) ? (
+          <Text key={index} style={{ fontFamily: FONT_FAMILIES.japanese[weight] }}>
+            {run}
+          </Text>
+        ) : (
+          run
+        ),
+      )}
     </Text>
   );
 }

@@ -23,12 +23,7 @@ export interface BookOutput {
 }
 
 /** Create, and every way in which a book leaves the device. */
-export function useBookOutput({
-  project,
-  snapshot,
-  transport,
-  openSheet,
-}: RecordingController): BookOutput {
+export function useBookOutput({ project, transport, openSheet }: RecordingController): BookOutput {
   const { t } = useTranslation();
   const services = useServices();
   const { files, fileSharer, documentPicker } = services.device;
@@ -71,6 +66,6 @@ export function useBookOutput({
       }),
     shareBook: (format) =>
       void runAction(() => (format === 'directory' ? saveDirectory() : shareFile(format))),
-    shareProject: () => transfer.shareProjects([snapshot.project]),
+    shareProject: () => transfer.shareProjects([project.snapshot.getState().project]),
   };
 }

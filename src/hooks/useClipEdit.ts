@@ -36,7 +36,7 @@ export interface ClipEdit {
 }
 
 export function useClipEdit(
-  { project, snapshot, transport, closeSheet }: RecordingController,
+  { project, transport, closeSheet }: RecordingController,
   phraseIndex: number,
 ): ClipEdit {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function useClipEdit(
   const runAction = useAction();
   const confirmAction = useConfirmation();
   const [[previous, current, next]] = useState(() =>
-    [-1, 0, 1].map((offset) => snapshot.goodClips[phraseIndex + offset]),
+    [-1, 0, 1].map((offset) => project.snapshot.getState().goodClips[phraseIndex + offset]),
   );
   const [target, setTarget] = useState<EditTarget>('trim');
   const [change, setChange] = useState<(Record<Edge, number> & { movedEdge: Edge }) | null>(null);

@@ -1,13 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from './useAction';
-import { useAsyncValue } from './useAsyncValue';
 import { useConfirmation } from './useConfirmation';
-import { useStore } from './useStore';
 import { useDialog } from '../context/DialogContext';
 import { useServices } from '../context/ServicesContext';
+import { ignoreError } from '../lib/async';
 import { searchProjects } from '../lib/project/search';
 import { truncateText } from '../lib/text/truncateText';
 import type { DraftSummary } from '../services/projects/draftStore';
@@ -37,17 +36,29 @@ export function useHome(): Home {
   const runAction = useAction();
   const confirmAction = useConfirmation();
   const openDialog = useDialog();
-  const state = useStore(library.state);
-  const isFocused = useIsFocused();
+  const [state, setState] = useState(library.state.getState);
+  const [drafts, setDrafts] = useState<readonly DraftSummary[]>([]);
   const [typedQuery, setQuery] = useState('');
   const [busyProjectId, setBusyProjectId] = useState<string | null>(null);
-  const drafts = useAsyncValue(
-    useCallback(async () => (isFocused ? library.drafts.listDrafts() : []), [library, isFocused]),
-  );
   const query = state.projects.length >= MIN_SEARCHABLE_COUNT ? typedQuery : null;
   const visibleProjects = useMemo(
     () => searchProjects(state.projects, query ?? ''),
     [state.projects, query],
+  );
+
+  const loadDrafts = useCallback(
+    () => library.drafts.listDrafts().then(setDrafts, ignoreError),
+    [library],
+  );
+
+  // Home stays mounted under Recording, where every take changes the library's state.
+  useFocusEffect(
+    useCallback(() => {
+      const readState = (): void => setState(library.state.getState());
+      readState();
+      void loadDrafts();
+      return library.state.subscribe(readState);
+    }, [library, loadDrafts]),
   );
 
   async function copyProject(
@@ -63,7 +74,7 @@ export function useHome(): Home {
   return {
     ...state,
     visibleProjects,
-    drafts: drafts.value ?? [],
+    drafts,
     query,
     setQuery,
     busyProjectId,
@@ -74,7 +85,7 @@ export function useHome(): Home {
         confirmLabel: t('common.delete'),
       });
       if (isConfirmed) await runAction(() => library.deleteProject(projectId));
-      drafts.reloadValue();
+      await loadDrafts();
     },
     duplicateProject: async (projectId) => {
       const isCopied = await copyProject(projectId, () => library.duplicateProject(projectId));

@@ -1,8 +1,7 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAction } from './useAction';
-import { useAsyncValue } from './useAsyncValue';
 import { useConfirmation } from './useConfirmation';
 import { useServices } from '../context/ServicesContext';
 import { ignoreError } from '../lib/async';
@@ -26,14 +25,18 @@ export function useNarration(project: OpenProject, transport: Transport): Narrat
   const { device, settings } = useServices();
   const runAction = useAction();
   const confirmAction = useConfirmation();
-  const permission = useAsyncValue(useCallback(() => device.microphone.getPermission(), [device]));
-  const { reloadValue: reloadPermission } = permission;
+  const [isMicrophoneDenied, setIsMicrophoneDenied] = useState(false);
+  const reloadPermission = useCallback(() => {
+    device.microphone
+      .getPermission()
+      .then((permission) => setIsMicrophoneDenied(permission === 'denied'), ignoreError);
+  }, [device]);
 
-  // The user may come back from granting it in the system settings.
-  useEffect(
-    () => device.environment.subscribeToForeground(reloadPermission),
-    [device, reloadPermission],
-  );
+  useEffect(() => {
+    reloadPermission();
+    // The user may come back from granting it in the system settings.
+    return device.environment.subscribeToForeground(reloadPermission);
+  }, [device, reloadPermission]);
 
   function playPhrases(startIndex: number, endIndex: number): Promise<boolean> {
     return runAction(() =>
@@ -42,7 +45,7 @@ export function useNarration(project: OpenProject, transport: Transport): Narrat
   }
 
   return {
-    isMicrophoneDenied: permission.value === 'denied',
+    isMicrophoneDenied,
     choosePhrasesToRecord: async () => {
       const { missingIndices, text } = project.snapshot.getState();
       if (missingIndices.length > 0) return missingIndices;

@@ -8,7 +8,6 @@ import { useStore } from './useStore';
 import { useServices } from '../context/ServicesContext';
 import { startBackgroundEncoding } from '../services/audio/backgroundEncoder';
 import type { OpenProject, ProjectDisplay } from '../services/projects/openProject';
-import type { ProjectSnapshot } from '../services/projects/types';
 import {
   isReadingActive,
   Transport,
@@ -24,8 +23,8 @@ export type RecordingSheet =
 
 /** The state of the Recording screen that its parts share. */
 export interface RecordingController {
+  /** Each part subscribes to what it needs of the snapshot, so that saving a take renders little. */
   readonly project: OpenProject;
-  readonly snapshot: ProjectSnapshot;
   readonly transport: Transport;
   readonly activity: TransportActivity;
   /** A recording or a timed reading is under way. */
@@ -52,13 +51,12 @@ export function useRecordingController(project: OpenProject): RecordingControlle
   const { device, mp3Cache } = useServices();
   const isFocused = useIsFocused();
   const runAction = useAction();
-  const snapshot = useStore(project.snapshot);
   const [transport] = useState(() => new Transport(device, project));
   const [mode, setMode] = useState<RecordingMode>('authoring');
   const [sheet, setSheet] = useState<RecordingSheet | null>(null);
-  const [display, setDisplay] = useState<ProjectDisplay>({
-    fontSize: snapshot.project.fontSize,
-    comfort: snapshot.project.comfort,
+  const [display, setDisplay] = useState((): ProjectDisplay => {
+    const { fontSize, comfort } = project.snapshot.getState().project;
+    return { fontSize, comfort };
   });
   const activity = useStore(transport.activity);
   const narration = useNarration(project, transport);
@@ -69,8 +67,8 @@ export function useRecordingController(project: OpenProject): RecordingControlle
   const isEncoding = isFocused && mode === 'authoring';
 
   useEffect(
-    () => (isEncoding ? startBackgroundEncoding(device.files, mp3Cache, project) : undefined),
-    [device, mp3Cache, project, isEncoding],
+    () => (isEncoding ? startBackgroundEncoding(mp3Cache, project) : undefined),
+    [mp3Cache, project, isEncoding],
   );
   useEffect(() => () => transport.stopActivity(), [transport]);
 
@@ -87,7 +85,6 @@ export function useRecordingController(project: OpenProject): RecordingControlle
 
   return {
     project,
-    snapshot,
     transport,
     activity,
     isReading,

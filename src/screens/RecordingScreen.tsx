@@ -22,6 +22,7 @@ import { useControlsDirection } from '../hooks/useControlsDirection';
 import { useReaderView } from '../hooks/useReaderView';
 import { useRecordingController } from '../hooks/useRecordingController';
 import { useRecordingInput } from '../hooks/useRecordingInput';
+import { useStoreValue } from '../hooks/useStore';
 import { useWindowShape } from '../hooks/useWindowShape';
 import type { OpenProject } from '../services/projects/openProject';
 import type { RouteParams } from '../types/navigation';
@@ -54,8 +55,9 @@ function LoadedRecording({
   const reader = useReaderView(controller);
   const output = useBookOutput(controller);
   const recordHandlers = useRecordingInput(controller, reader);
-  const { snapshot, transport, isReading, openSheet } = controller;
-  const { status } = snapshot.project;
+  const { transport, isReading, openSheet } = controller;
+  const status = useStoreValue(project.snapshot, (snapshot) => snapshot.project.status);
+  const title = useStoreValue(project.snapshot, (snapshot) => snapshot.text.phrases[0].text);
   const isAuthoring = controller.mode === 'authoring' && !reader.phase;
   const isPageInteractive = isAuthoring && !isReading && isFocused;
   // Where the tools would leave no room for the page, they scroll inside the control panel.
@@ -119,11 +121,7 @@ function LoadedRecording({
             {reader.phase ? (
               <ReaderExit reader={reader} />
             ) : (
-              <ScreenHeader
-                title={snapshot.text.phrases[0].text}
-                backTestID="recording-back"
-                trailing={outputButton}
-              />
+              <ScreenHeader title={title} backTestID="recording-back" trailing={outputButton} />
             )}
             <Fill style={[styles.pageArea, areToolsInPanel && styles.pageAreaWithoutTools]}>
               {!reader.phase && !areToolsInPanel && tools}

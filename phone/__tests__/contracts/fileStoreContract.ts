@@ -152,6 +152,14 @@ export function testFileStoreContract(createFixture: () => FileStoreFixture) {
     ]);
   });
 
+  test('listNames gives the direct children, and none for a missing directory', async () => {
+    await files.writeFile('a/take.wav', '');
+    expect([await files.listNames('a'), await files.listNames('missing')]).toEqual([
+      ['take.wav'],
+      [],
+    ]);
+  });
+
   test('listDirectory is empty for a missing directory', async () => {
     expect(await files.listDirectory('missing')).toEqual([]);
   });

@@ -172,6 +172,10 @@ export class Directory extends Entry {
       });
   }
 
+  info() {
+    return { exists: true, uri: this.uri, files: this.list().map((entry) => entry.name) };
+  }
+
   createDirectory(name: string) {
     const directory = new Directory(this.uri + encodeURIComponent(name));
     createDiskDirectories(directory.path);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBook, createRecordedBook, launchApp } from '../support/app';
-import { mountApp, pressControls, typeText } from '../support/screens';
+import { mountApp, pressControls, settleScreen, typeText } from '../support/screens';
 
 let app;
 beforeEach(async () => {
@@ -96,6 +96,19 @@ describe('the Editor', () => {
     await app.device.files.removePath(`${project.id}/media`);
     await openExistingBook();
     expect(screen.getByTestId('editor-media-0-missing')).toBeOnTheScreen();
+  });
+
+  it('keeps a video that finishes converting after Back was pressed', async () => {
+    const project = await createBook(app);
+    await openExistingBook();
+    const pickResult = await app.device.mediaPicker.pickMedia();
+    let finishPick;
+    jest
+      .spyOn(app.device.mediaPicker, 'pickMedia')
+      .mockReturnValue(new Promise((resolve) => (finishPick = resolve)));
+    await pressControls('editor-media', 'editor-back');
+    await settleScreen(() => finishPick(pickResult));
+    expect(project.snapshot.getState().media).toHaveLength(1);
   });
 
   it('reorders media', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createNoise } from '../../../dev/signals';
 import {
@@ -10,7 +10,14 @@ import {
   recordPhrase,
   recordSamples,
 } from '../support/app';
-import { mountApp, pressControls, pressKey, speakSamples, typeText } from '../support/screens';
+import {
+  mountApp,
+  pressControls,
+  pressKey,
+  settleScreen,
+  speakSamples,
+  typeText,
+} from '../support/screens';
 
 let app;
 let project;
@@ -84,6 +91,32 @@ describe('authoring', () => {
     await openBook();
     expect(screen.getAllByLabelText(`${'山と'.repeat(20)}, Not recorded`)).toHaveLength(1);
     expect(screen.queryByText('やま')).toBeNull();
+  });
+
+  it('lists a phrase whose clip file is gone as missing', async () => {
+    await recordMissingPhrases(app, project);
+    await app.device.files.removePath(project.getGoodClip(1).filePath);
+    await openBook();
+    expect(await screen.findByText('1 missing: あめ。')).toBeOnTheScreen();
+  });
+
+  it('counts two fingers that land together as one tap', async () => {
+    await openBook('recording-record');
+    await speakSamples(app);
+    const button = screen.UNSAFE_root.find(
+      (element) =>
+        element.type === 'View' &&
+        element.props.onStartShouldSetResponderCapture &&
+        within(element).queryByTestId('recording-record'),
+    );
+    for (const touches of [[{}], [{}, {}]]) {
+      await settleScreen(() =>
+        button.props.onStartShouldSetResponderCapture({
+          nativeEvent: { timestamp: app.device.clock.timeMs, touches },
+        }),
+      );
+    }
+    expect(screen.getByTestId('recording-highlight-1')).toBeOnTheScreen();
   });
 
   it('plays at the chosen speed', async () => {

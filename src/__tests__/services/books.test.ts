@@ -63,7 +63,7 @@ describe('building', () => {
 
   it('encodes nothing that the background has encoded', async () => {
     project = await createBook(app);
-    const stopEncoding = startBackgroundEncoding(files, app.mp3Cache, project);
+    const stopEncoding = startBackgroundEncoding(app.mp3Cache, project);
     await recordMissingPhrases(app, project);
     await waitUntil(() => listFiles(app, new RegExp(`^${project.id}.*mp3$`)).length === 3);
     stopEncoding();

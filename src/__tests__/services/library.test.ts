@@ -176,7 +176,8 @@ describe('damage', () => {
   it('shows a missing clip file as a missing phrase', async () => {
     const project = await createRecordedBook(app);
     await app.device.files.removePath(project.getGoodClip(1).filePath);
-    expect(await readPhrasePitches(app, await reopenBook(project))).toEqual([300, null, 500]);
+    await project.scanTakeFiles();
+    expect(await readPhrasePitches(app, project)).toEqual([300, null, 500]);
   });
 
   it('rebuilds a lost clip list from the takes', async () => {

@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { GlyphRunText } from './GlyphRunText';
@@ -35,16 +34,16 @@ export function PhrasePiece({
   piece,
   phraseIndex,
 }: PieceProps & { readonly phraseIndex: number }): ReactElement {
-  const { t } = useTranslation();
   const page = usePage();
   const status = useStoreValue(
     page.snapshot,
     (snapshot) => snapshot.phraseStatuses[phraseIndex] ?? 'missing',
   );
-  const cursorKind = useStoreValue(page.transport.cursor, (cursor) =>
-    cursor?.phraseIndex === phraseIndex ? cursor.kind : null,
+  // Constant during a reading, so that a tap neither renders the control nor changes its label.
+  const isCurrent = useStoreValue(
+    page.transport.cursor,
+    (cursor) => page.isInteractive && cursor?.phraseIndex === phraseIndex,
   );
-  const isPressed = useStoreValue(page.pressedPhraseIndex, (index) => index === phraseIndex);
   const text = truncateText(page.phrases[phraseIndex].text, MAX_LISTED_PHRASE_LENGTH);
   const { isPhraseStart } = piece;
 
@@ -52,14 +51,14 @@ export function PhrasePiece({
     <Touchable
       label={joinLabel(
         text,
-        page.showsMarkers ? t(`phrase.status_${status}`) : null,
-        cursorKind && t('phrase.current'),
+        page.showsMarkers ? page.labels[`status_${status}`] : null,
+        isCurrent ? page.labels.current : null,
       )}
       testID={`recording-${isPhraseStart ? 'phrase' : 'continuation'}-${phraseIndex}`}
       aria-hidden={!isPhraseStart}
       disabled={!page.isInteractive}
       accessibilityActions={
-        page.isInteractive ? [{ name: 'openMenu', label: t('phrase.menu') }] : []
+        page.isInteractive ? [{ name: 'openMenu', label: page.labels.menu }] : []
       }
       onAccessibilityAction={() => page.onOpenPhraseMenu(phraseIndex)}
       onPressIn={() => page.pressedPhraseIndex.setState(phraseIndex)}
@@ -71,15 +70,29 @@ export function PhrasePiece({
         { outlineColor: page.foregroundPalette.primary },
       ]}
     >
+      <HighlightedGlyphs piece={piece} />
+      {isPhraseStart && page.showsMarkers && status !== 'missing' && (
+        <PhraseMarker phraseIndex={phraseIndex} status={status} />
+      )}
+    </Touchable>
+  );
+}
+
+function HighlightedGlyphs({ piece }: PieceProps): ReactElement {
+  const page = usePage();
+  const { phraseIndex } = piece;
+  const cursorKind = useStoreValue(page.transport.cursor, (cursor) =>
+    cursor?.phraseIndex === phraseIndex ? cursor.kind : null,
+  );
+  const isPressed = useStoreValue(page.pressedPhraseIndex, (index) => index === phraseIndex);
+  return (
+    <>
       {(cursorKind || isPressed) && <Highlight piece={piece} isActive={cursorKind === 'active'} />}
       <Glyphs
         piece={piece}
         color={page.foregroundPalette[cursorKind === 'active' ? 'highlightText' : 'text']}
       />
-      {isPhraseStart && page.showsMarkers && status !== 'missing' && (
-        <PhraseMarker phraseIndex={phraseIndex} status={status} />
-      )}
-    </Touchable>
+    </>
   );
 }
 
@@ -113,7 +126,10 @@ function Highlight({ piece, isActive }: PieceProps & { readonly isActive: boolea
   );
 }
 
-function Glyphs({ piece, color }: PieceProps & { readonly color: string }): ReactElement {
+const Glyphs = memo(function Glyphs({
+  piece,
+  color,
+}: PieceProps & { readonly color: string }): ReactElement {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.glyphs]}>
       {piece.runs.map(
@@ -124,7 +140,7 @@ function Glyphs({ piece, color }: PieceProps & { readonly color: string }): Reac
       )}
     </View>
   );
-}
+});
 
 function positionPiece(
   { axes, em, layout }: Page,

@@ -4,6 +4,7 @@ import type { PageAxes } from './pageAxes';
 import type { Palette } from '../../config/colors';
 import { SPACE } from '../../config/spacing';
 import { useRequiredContext } from '../../context/useRequiredContext';
+import type { Translations } from '../../i18n/resources';
 import type { ReadonlyStore, Store } from '../../lib/store';
 import type { PageLayout } from '../../lib/typeset/pageLayout';
 import type { ProjectSnapshot } from '../../services/projects/types';
@@ -18,6 +19,8 @@ export interface Page {
   readonly layout: PageLayout;
   /** The phrases that `layout` was made from. */
   readonly phrases: readonly Phrase[];
+  /** Translated once for the page and not once for each phrase. */
+  readonly labels: Translations['phrase'];
   readonly axes: PageAxes;
   /** The font size in points. */
   readonly em: number;

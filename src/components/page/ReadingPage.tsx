@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   PixelRatio,
   StyleSheet,
@@ -38,6 +39,8 @@ export function ReadingPage({
   display,
   ...handlers
 }: ReadingPageProps): ReactElement {
+  const { t } = useTranslation();
+  const labels = useMemo(() => t('phrase', { returnObjects: true }), [t]);
   const palette = usePalette();
   const phrasePress = usePhrasePress(handlers);
   const { project, text, media } = useStore(snapshot);
@@ -86,6 +89,7 @@ export function ReadingPage({
         ...phrasePress,
         layout,
         phrases: text.phrases,
+        labels,
         axes,
         em,
         foregroundPalette,
@@ -99,6 +103,7 @@ export function ReadingPage({
       phrasePress,
       layout,
       text,
+      labels,
       axes,
       em,
       foregroundPalette,

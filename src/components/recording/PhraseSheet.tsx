@@ -7,6 +7,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import type { ControllerProps } from '../../hooks/useRecordingController';
+import { useStore } from '../../hooks/useStore';
 import { getUndoTake } from '../../lib/clips/clipChanges';
 import { findClipToReview } from '../../lib/clips/clipIndex';
 import { createRange } from '../../lib/math';
@@ -31,7 +32,8 @@ export function PhraseSheet({ controller, phraseIndex }: PhraseSheetProps): Reac
   const { device } = useServices();
   const runAction = useAction();
   const confirmAction = useConfirmation();
-  const { project, snapshot, transport, narration, openSheet, closeSheet } = controller;
+  const { project, transport, narration, openSheet, closeSheet } = controller;
+  const snapshot = useStore(project.snapshot);
   const phrase = snapshot.text.phrases[phraseIndex];
   const goodClip = snapshot.goodClips[phraseIndex];
   const clipToReview = findClipToReview(snapshot.clips, phraseIndex);

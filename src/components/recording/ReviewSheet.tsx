@@ -9,6 +9,7 @@ import { MAX_LISTED_PHRASE_LENGTH } from '../../config/limits';
 import { SPACE } from '../../config/spacing';
 import { useStyles } from '../../context/AppearanceContext';
 import type { ControllerProps } from '../../hooks/useRecordingController';
+import { useStore } from '../../hooks/useStore';
 import { truncateText } from '../../lib/text/truncateText';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
@@ -17,11 +18,11 @@ import { HelpText, UiText } from '../UiText';
 
 /** The phrases that are missing or marked. */
 export function ReviewSheet({
-  controller: { snapshot, transport, openSheet, closeSheet },
+  controller: { project, transport, openSheet, closeSheet },
 }: ControllerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { missingIndices, flaggedIndices, phraseStatuses, text } = snapshot;
+  const { missingIndices, flaggedIndices, phraseStatuses, text } = useStore(project.snapshot);
   const phraseIndices = useMemo(
     () => [...new Set([...flaggedIndices, ...missingIndices])],
     [flaggedIndices, missingIndices],

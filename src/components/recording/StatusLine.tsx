@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -28,7 +28,7 @@ export function StatusLine({ controller }: ControllerProps): ReactElement {
           <IdleStatus controller={controller} />
         )}
       </Fill>
-      <CountChip controller={controller} />
+      <PhraseCounter controller={controller} />
     </Row>
   );
 }
@@ -64,11 +64,10 @@ function LevelMeter({ controller }: ControllerProps): ReactElement {
   );
 }
 
-function IdleStatus({
-  controller: { snapshot, mode, assessment, openSheet },
-}: ControllerProps): ReactElement {
+function IdleStatus({ controller }: ControllerProps): ReactElement {
   const { t } = useTranslation();
-  const { missingIndices, flaggedIndices, text, project } = snapshot;
+  const { mode, assessment, openSheet } = controller;
+  const { missingIndices, flaggedIndices, text, project } = useStore(controller.project.snapshot);
   if (mode === 'assessment' && assessment.results) {
     return (
       <StatusButton
@@ -124,18 +123,31 @@ function StatusButton({ tone, ...control }: ControlProps & { readonly tone: Tone
 }
 
 /** The position while reading or playing, and otherwise how many phrases are recorded. */
-function CountChip({ controller: { transport, snapshot, mode } }: ControllerProps): ReactElement {
+function PhraseCounter({
+  controller: { transport, project, mode },
+}: ControllerProps): ReactElement {
   const cursor = useStore(transport.cursor);
-  const { recordedCount, phraseCount } = snapshot.project;
+  const { recordedCount, phraseCount } = useStore(project.snapshot).project;
   const idleCount = mode === 'authoring' ? recordedCount : 0;
   const count = cursor?.kind === 'active' ? cursor.phraseIndex + 1 : idleCount;
+  // Deferred, so that a tap draws its highlight first.
+  return <CountChip count={useDeferredValue(count)} phraseCount={phraseCount} />;
+}
+
+const CountChip = memo(function CountChip({
+  count,
+  phraseCount,
+}: {
+  readonly count: number;
+  readonly phraseCount: number;
+}): ReactElement {
   return (
     <>
       <ProgressRing fraction={count / phraseCount} size={22} thickness={3} />
       <Badge tone="info" label={`${count} / ${phraseCount}`} testID="recording-count" />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { minHeight: MIN_TARGET_SIZE },

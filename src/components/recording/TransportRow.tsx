@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { TransportButton } from './TransportButton';
 import { SPACE } from '../../config/spacing';
 import type { RecordingController } from '../../hooks/useRecordingController';
+import { useStoreValue } from '../../hooks/useStore';
 import type { RecordButtonHandlers } from '../../hooks/useRecordingInput';
 
 interface TransportRowProps {
@@ -15,6 +16,10 @@ interface TransportRowProps {
 export function TransportRow({ controller, recordHandlers }: TransportRowProps): ReactElement {
   const { t } = useTranslation();
   const { mode, isReading, activity, transport } = controller;
+  const hasClips = useStoreValue(
+    controller.project.snapshot,
+    ({ project }) => project.recordedCount > 0,
+  );
   const idleIcon = mode === 'authoring' ? 'mic' : 'stopwatch';
   return (
     <View style={styles.buttons}>
@@ -43,7 +48,7 @@ export function TransportRow({ controller, recordHandlers }: TransportRowProps):
         icon="play"
         label={t('recording.play')}
         testID="recording-play"
-        disabled={isReading || controller.snapshot.project.recordedCount === 0}
+        disabled={isReading || !hasClips}
         onPress={() => void controller.narration.playOnward()}
       />
     </View>

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,9 @@ import { ResultRowView } from './ResultRowView';
 import { ResultsTools } from './ResultsTools';
 import { SPACE } from '../../config/spacing';
 import type { ReadingResults } from '../../hooks/useAssessment';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import type { ControllerProps } from '../../hooks/useRecordingController';
+import { useStore } from '../../hooks/useStore';
 import { measurePhrases } from '../../lib/assessment/readingMetrics';
 import { createResultsView } from '../../lib/assessment/resultsView';
 import { getBookLanguage } from '../../lib/text/language';
@@ -19,7 +21,7 @@ import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 import { HelpText } from '../UiText';
 
-// The footer opens under the finger that was tapping Record. One tap too many must not hit Discard.
+// The footer opens under the finger that was tapping Record. One tap too many must not hit a button.
 const STRAY_TAP_GUARD_MS = 900;
 
 export function ResultsSheet({
@@ -27,11 +29,12 @@ export function ResultsSheet({
   results,
 }: ControllerProps & { readonly results: ReadingResults }): ReactElement {
   const { t } = useTranslation();
-  const { assessment, snapshot, closeSheet } = controller;
+  const { assessment, closeSheet } = controller;
+  const snapshot = useStore(controller.project.snapshot);
   const { phrases } = snapshot.text;
   const { session, miscues, earlierDurations } = results;
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
-  const [isGuarded, setIsGuarded] = useState(true);
+  const isGuarded = !useHasElapsed(STRAY_TAP_GUARD_MS);
   const language = getBookLanguage(snapshot.project);
   const measures = useMemo(() => measurePhrases(session, phrases), [session, phrases]);
   const view = useMemo(
@@ -42,11 +45,6 @@ export function ResultsSheet({
       ),
     [session, measures, phrases, language, miscues, earlierDurations, t],
   );
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsGuarded(false), STRAY_TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   function markPhrase(phraseIndex: number, miscue: Miscue | 'none'): void {
     const nextMiscues = new Map(miscues);
@@ -68,15 +66,16 @@ export function ResultsSheet({
       onClose={closeSheet}
       footer={
         <>
-          <ResultsTools controller={controller} results={results} view={view} />
           <Button
             grows
             icon="share-outline"
             label={t('results.export')}
             testID="results-export"
+            disabled={isGuarded}
             onPress={() => void assessment.exportCsv()}
           />
           <Button
+            grows
             variant="outline"
             label={t('common.discard')}
             testID="results-discard"
@@ -104,6 +103,7 @@ export function ResultsSheet({
               value={results.readerCode}
               onChangeText={(readerCode) => assessment.updateResults({ readerCode })}
             />
+            <ResultsTools controller={controller} results={results} view={view} />
             <HelpText>{t('results.rows_help')}</HelpText>
           </View>
         }

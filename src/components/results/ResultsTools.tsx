@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import type { ReadingResults } from '../../hooks/useAssessment';
 import type { ControllerProps } from '../../hooks/useRecordingController';
+import { useStore } from '../../hooks/useStore';
 import type { ResultsView } from '../../lib/assessment/resultsView';
 import { getResultBaseName } from '../../lib/assessment/writeCsv';
 import { writeReport } from '../../lib/assessment/writeReport';
@@ -19,14 +19,14 @@ interface ResultsToolsProps extends ControllerProps {
 
 /** The report and the comparison. */
 export function ResultsTools({
-  controller: { snapshot, assessment },
+  controller: { project, assessment },
   results,
   view,
 }: ResultsToolsProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { device } = useServices();
   const runAction = useAction();
-  const { phrases } = snapshot.text;
+  const { phrases } = useStore(project.snapshot).text;
   const title = phrases[0].text;
 
   function createReport(): string {
@@ -48,34 +48,30 @@ export function ResultsTools({
   }
 
   return (
-    <View style={styles.tools}>
-      <Toolbar>
-        <ToolButton
-          icon="print-outline"
-          label={t('results.print')}
-          testID="results-print"
-          onPress={() => void runAction(() => device.printer.printHtml(createReport()))}
-        />
-        <ToolButton
-          icon="document-outline"
-          label={t('results.share_report')}
-          testID="results-share-report"
-          onPress={() =>
-            void runAction(() =>
-              device.printer.sharePdf(createReport(), getResultBaseName(title, results.session)),
-            )
-          }
-        />
-        <ToolButton
-          icon="git-compare-outline"
-          label={t('results.compare')}
-          spokenLabel={t('results.compare_spoken')}
-          testID="results-compare"
-          onPress={() => void runAction(compareReadings)}
-        />
-      </Toolbar>
-    </View>
+    <Toolbar>
+      <ToolButton
+        icon="print-outline"
+        label={t('results.print')}
+        testID="results-print"
+        onPress={() => void runAction(() => device.printer.printHtml(createReport()))}
+      />
+      <ToolButton
+        icon="document-outline"
+        label={t('results.share_report')}
+        testID="results-share-report"
+        onPress={() =>
+          void runAction(() =>
+            device.printer.sharePdf(createReport(), getResultBaseName(title, results.session)),
+          )
+        }
+      />
+      <ToolButton
+        icon="git-compare-outline"
+        label={t('results.compare')}
+        spokenLabel={t('results.compare_spoken')}
+        testID="results-compare"
+        onPress={() => void runAction(compareReadings)}
+      />
+    </Toolbar>
   );
 }
-
-const styles = StyleSheet.create({ tools: { width: '100%' } });

@@ -45,7 +45,8 @@ const UPRIGHT =
 
 /** Converts text to glyphs. Equal graphemes share one object, which keeps a novel's layout small. */
 export class GlyphTable {
-  private readonly glyphs = new Map<string, Glyph>();
+  // Simple text is looked up by code unit, which allocates no string per character.
+  private readonly glyphs = new Map<string | number, Glyph>();
 
   constructor(
     private readonly language: Language,
@@ -53,19 +54,23 @@ export class GlyphTable {
   ) {}
 
   appendGlyphs(text: string, target: Glyph[]): Glyph[] {
-    const graphemes = COMPLEX_CHARACTER.test(text) ? [...splitGraphemes(text)] : text;
-    for (let index = 0; index < graphemes.length; index++) {
-      const grapheme = graphemes[index];
-      target.push(this.glyphs.get(grapheme) ?? this.addGlyph(grapheme));
+    if (COMPLEX_CHARACTER.test(text)) {
+      for (const grapheme of splitGraphemes(text))
+        target.push(this.glyphs.get(grapheme) ?? this.addGlyph(grapheme, grapheme));
+      return target;
+    }
+    for (let index = 0; index < text.length; index++) {
+      const codeUnit = text.charCodeAt(index);
+      target.push(this.glyphs.get(codeUnit) ?? this.addGlyph(codeUnit, text[index]));
     }
     return target;
   }
 
-  private addGlyph(text: string): Glyph {
+  private addGlyph(key: string | number, text: string): Glyph {
     const { font, advance } = this.measureGrapheme(text);
     const verticalForm = font === 'latin' || advance < 1 ? 'rotated' : getVerticalForm(text);
     const glyph = { text, font, advance, verticalForm, isSpace: text.trim() === '' };
-    this.glyphs.set(text, glyph);
+    this.glyphs.set(key, glyph);
     return glyph;
   }
 

@@ -34,7 +34,7 @@ export async function exportProjects(
     for (const [index, { id }] of summaries.entries()) {
       await checkpoint();
       const openProject = await library.openProject(id);
-      await openProject.dropClipsWithoutMaster();
+      await openProject.scanTakeFiles();
       const { project, media, clips } = openProject.snapshot.getState();
       const data = { project, media, clips };
       const directory = getProjectEntryDirectory(index);

@@ -1,38 +1,32 @@
 import { getClipMp3Path, type Mp3Cache } from './mp3Cache';
 import { createSerialQueue, ignoreError } from '../../lib/async';
 import type { Clip } from '../../types/clip';
-import type { FileStore } from '../device/storage';
 import { createCheckpoint } from '../progress';
 import type { OpenProject } from '../projects/openProject';
-import { listTakeDirectory } from '../projects/takeFiles';
 
 const BACKGROUND_SLICE_MS = 8;
 // Lets the screen finish opening before a novel's directory is listed.
-const START_DELAY_MS = 500;
+const START_DELAY_MS = 1000;
 
 /** Encodes the project's good clips as they arrive, until the returned function is called. */
-export function startBackgroundEncoding(
-  files: FileStore,
-  mp3Cache: Mp3Cache,
-  project: OpenProject,
-): () => void {
+export function startBackgroundEncoding(mp3Cache: Mp3Cache, project: OpenProject): () => void {
   const controller = new AbortController();
   const enqueue = createSerialQueue();
   const yieldIfDue = createCheckpoint(controller.signal, BACKGROUND_SLICE_MS);
   const visitedClips = new WeakSet<Clip>();
-  let cachedPaths: Set<string> | null = null;
+  let cachedPaths: ReadonlySet<string> | null = null;
   let isScheduled = false;
 
   async function encodeNewClips(): Promise<void> {
     isScheduled = false;
-    cachedPaths ??= new Set(await listTakeDirectory(files, project.id));
+    cachedPaths ??= await project.scanTakeFiles();
     for (const clip of project.snapshot.getState().goodClips) {
       if (!clip || visitedClips.has(clip)) continue;
-      await yieldIfDue();
       visitedClips.add(clip);
+      if (cachedPaths.has(getClipMp3Path(clip))) continue;
+      await yieldIfDue();
       // A clip that fails here is tried again by Create, which can tell the user why.
-      if (!cachedPaths.has(getClipMp3Path(clip)))
-        await mp3Cache.getMp3(clip, yieldIfDue).catch(ignoreError);
+      await mp3Cache.getMp3(clip, yieldIfDue).catch(ignoreError);
     }
   }
 

@@ -32,7 +32,7 @@ export async function buildBook(
   const { files } = services.device;
   const partialDirectory = getPartialBookDirectory(project.id);
   try {
-    await project.dropClipsWithoutMaster();
+    await project.scanTakeFiles();
     await files.removePath(partialDirectory);
     await writeBookDirectory(services, project.snapshot.getState(), partialDirectory, control);
     throwIfCancelled(control.signal);
@@ -110,7 +110,7 @@ async function replaceDirectory(
   targetDirectory: string,
 ): Promise<void> {
   const backupDirectory = getTempPath(crypto.createUuid());
-  const hasOldContent = (await files.listDirectory(targetDirectory)).length > 0;
+  const hasOldContent = (await files.listNames(targetDirectory)).length > 0;
   if (hasOldContent) await files.movePath(targetDirectory, backupDirectory);
   try {
     await files.movePath(newDirectory, targetDirectory);

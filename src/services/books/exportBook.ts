@@ -109,13 +109,13 @@ export async function exportDaisyDirectory(
   const checkpoint = createCheckpoint(control.signal);
   let target: ExternalDirectory | undefined;
   try {
-    const entries = await files.listDirectory(sourceDirectory);
+    const fileNames = await files.listNames(sourceDirectory);
     const name = toUniqueFileName(toSafeFileName(getTitle(project)), await parent.listNames());
     target = await parent.createDirectory(name);
-    for (const [index, entry] of entries.entries()) {
+    for (const [index, fileName] of fileNames.entries()) {
       await checkpoint();
-      await target.copyFileFrom(`${sourceDirectory}/${entry.name}`);
-      control.onProgress({ step: 'writing', completed: index + 1, total: entries.length });
+      await target.copyFileFrom(`${sourceDirectory}/${fileName}`);
+      control.onProgress({ step: 'writing', completed: index + 1, total: fileNames.length });
     }
     return name;
   } catch (error) {

@@ -36,6 +36,8 @@ export interface FileStore {
   removePath(path: string): Promise<void>;
   /** Empty for a missing directory. */
   listDirectory(path: string): Promise<DirectoryEntry[]>;
+  /** Like `listDirectory`, and much faster on a phone for thousands of files with ASCII names. */
+  listNames(directory: string): Promise<string[]>;
   /** Bytes in a file, or in all files under a directory. Null for a missing path. */
   getSize(path: string): Promise<number | null>;
   getFreeBytes(): Promise<number>;

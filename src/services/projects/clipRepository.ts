@@ -1,7 +1,6 @@
 import { ClipJournal } from './clipJournal';
 import type { PhraseHasher } from './phraseHasher';
 import {
-  filterClipsWithMaster,
   findUnreferencedPaths,
   listClipPaths,
   readSidecars,
@@ -29,13 +28,12 @@ export class ClipRepository {
     this.journal = new ClipJournal(device.keyValueStore, projectId);
   }
 
-  /** Rebuilds a lost list, drops clips whose master is gone and finishes an interrupted edit. */
-  async loadClips(phrases: readonly Phrase[], textRevision: number): Promise<Clip[]> {
+  /** Rebuilds a lost list, and finishes an interrupted edit. */
+  async loadClips(phrases: readonly Phrase[], textRevision: number): Promise<readonly Clip[]> {
     const { files } = this.device;
     const list = await this.journal.readList();
     this.storedTextRevision = list?.textRevision ?? null;
-    const storedClips = list?.clips ?? (await readSidecars(files, this.projectId));
-    const clips = await filterClipsWithMaster(files, this.projectId, storedClips);
+    const clips = list?.clips ?? (await readSidecars(files, this.projectId));
 
     if (this.storedTextRevision !== textRevision) {
       const matchedClips = await this.hasher.matchClipsToPhrases(clips, null, phrases);

@@ -2,12 +2,7 @@ import { deriveSnapshot, type SnapshotSource } from './buildStatus';
 import { ClipRepository } from './clipRepository';
 import { PhraseHasher } from './phraseHasher';
 import { toSummary, type ProjectRecords } from './projectRecords';
-import {
-  filterClipsWithMaster,
-  findUnreferencedPaths,
-  listTakeDirectory,
-  removePaths,
-} from './takeFiles';
+import { findUnreferencedPaths, listTakeDirectory, removePaths } from './takeFiles';
 import type { PhraseAudio, ProjectSnapshot, StorageDevice } from './types';
 import { createSerialQueue, FILE_BATCH_SIZE, ignoreError, mapInBatches } from '../../lib/async';
 import {
@@ -193,12 +188,17 @@ export class OpenProject {
     return this.enqueue(() => this.publishSnapshot(this.store.getState()));
   }
 
-  /** Turns each clip whose master has disappeared into a missing phrase. */
-  dropClipsWithoutMaster(): Promise<void> {
+  /**
+   * Lists the takes' files, and turns each clip whose master is not among them into a missing
+   * phrase. Loading does not wait for this, since a novel has 15,000 files.
+   */
+  scanTakeFiles(): Promise<ReadonlySet<string>> {
     return this.enqueue(async () => {
+      const paths = new Set(await listTakeDirectory(this.context.device.files, this.id));
       const snapshot = this.store.getState();
-      const clips = await filterClipsWithMaster(this.context.device.files, this.id, snapshot.clips);
+      const clips = snapshot.clips.filter((clip) => paths.has(clip.filePath));
       if (clips.length < snapshot.clips.length) await this.publishSnapshot({ ...snapshot, clips });
+      return paths;
     });
   }
 

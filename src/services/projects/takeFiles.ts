@@ -5,13 +5,7 @@ import { FILE_BATCH_SIZE, mapInBatches } from '../../lib/async';
 import { listTakes } from '../../lib/clips/clipChanges';
 import { getRenderKey } from '../../lib/clips/renderKey';
 import { parseJson } from '../../lib/json';
-import {
-  getClipsDirectory,
-  getFileName,
-  getMasterPath,
-  getMp3Path,
-  getSidecarPath,
-} from '../../lib/paths';
+import { getClipsDirectory, getMasterPath, getMp3Path, getSidecarPath } from '../../lib/paths';
 import { clipSchema, type Clip } from '../../types/clip';
 import type { FileStore } from '../device/storage';
 
@@ -66,7 +60,7 @@ export function listClipPaths(clip: Clip): string[] {
 
 export async function listTakeDirectory(files: FileStore, projectId: string): Promise<string[]> {
   const directory = getClipsDirectory(projectId);
-  return (await files.listDirectory(directory)).map((entry) => `${directory}/${entry.name}`);
+  return (await files.listNames(directory)).map((name) => `${directory}/${name}`);
 }
 
 /** Those of `paths` that none of `clips` refers to. */
@@ -77,14 +71,4 @@ export function findUnreferencedPaths(paths: readonly string[], clips: readonly 
 
 export async function removePaths(files: FileStore, paths: readonly string[]): Promise<void> {
   await mapInBatches(paths, FILE_BATCH_SIZE, (path) => files.removePath(path));
-}
-
-export async function filterClipsWithMaster(
-  files: FileStore,
-  projectId: string,
-  clips: readonly Clip[],
-): Promise<Clip[]> {
-  const entries = await files.listDirectory(getClipsDirectory(projectId));
-  const fileNames = new Set(entries.map((entry) => entry.name));
-  return clips.filter((clip) => fileNames.has(getFileName(clip.filePath)));
 }

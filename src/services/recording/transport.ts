@@ -141,7 +141,7 @@ export class Transport {
     try {
       await this.runTask(task, 'playing', () => playback);
     } catch (error) {
-      await this.project.dropClipsWithoutMaster().catch(ignoreError);
+      await this.project.scanTakeFiles().catch(ignoreError);
       throw await explainWriteError(this.device.files, error, 'playback_failed');
     }
   }
