@@ -55,7 +55,7 @@ function readRequiredColumns(csv: string): string[][] {
   for (const delimiter of DELIMITERS) {
     const rows = Papa.parse<string[]>(csv, { delimiter }).data;
     for (const [rowIndex, row] of rows.entries()) {
-      const names = row.map((cell) => cell.trim().toLowerCase());
+      const names = row.map((cell) => cell.trim().toLowerCase().replaceAll(' ', '_'));
       const columnIndices = REQUIRED_COLUMNS.map((name) => names.indexOf(name));
       if (columnIndices.includes(-1)) continue;
       return rows
@@ -75,6 +75,7 @@ function isSamePhrase(cell: string, phrase: Phrase | undefined): boolean {
   if (!phrase) return false;
   // A spreadsheet rewrites a phrase such as "1/2" or "3.10" as a date or a number.
   if (!/\p{L}/u.test(phrase.text)) return true;
-  const toComparable = (text: string): string => toSpokenText(text).replace(/^'+/, '');
+  // It may also drop the formula guard's apostrophe, or curl the quotes.
+  const toComparable = (text: string): string => toSpokenText(text).replace(/['"‘’“”]/g, '');
   return toComparable(cell) === toComparable(phrase.text);
 }

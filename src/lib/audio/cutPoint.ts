@@ -13,7 +13,7 @@ const CERTAIN_PAUSE_FRAMES = msToFrames(250);
 // How many frames of distance from the tap weigh as much as one frame of missing pause length.
 const SHORT_PAUSE_PENALTY = 3;
 // Reverberation, breath and murmur this far below the voice do not fill a pause.
-const PAUSE_POWER_RATIO = dbToPower(-38);
+const PAUSE_POWER_RATIO = dbToPower(-32);
 const VOICE_PERCENTILE = 0.95;
 
 /** How far on each side of a tap the frames must reach for its pauses to be measured. */

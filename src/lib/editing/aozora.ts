@@ -8,17 +8,18 @@ export const MISSING_CHARACTER = '〓';
 // The JIS X 0213 rows that hold characters beyond JIS X 0208: 94 cells each, by `plane-row`.
 const JIS_ROWS: Record<string, string | undefined> = jisX0213Rows;
 
-const LEGEND = /^-{10,}\n[【《［]テキスト中に現れる記号について[^]{0,3000}?\n-{10,}(\n+|$)/m;
+const LEGEND =
+  /^-{10,}[ \t]*\n[【《［]テキスト中に現れる記号について[^]{0,3000}?\n-{10,}([ \t]*\n)*/m;
 // A note can quote a rare character, which is itself a note.
 const RARE_CHARACTER = /※［＃([^［］\n]*)］/g;
 const NOTE = /［＃[^［］\n]*］/g;
-const NOTE_LINE = new RegExp(`^(?:${NOTE.source})+(?:\n|$)`, 'gm');
+const NOTE_LINE = new RegExp(`^(?:${NOTE.source})+[ \t]*(?:\n|$)`, 'gm');
 const READING = /(?:[｜|]([^｜|《》{}\n]+))?《([^｜|《》{}\n]+)》/g;
 // Without ｜, the base is the run of one script that ends at the 《.
 const IMPLICIT_BASE =
   /(?:[々〆〇ヶ仝〓\u3400-\u9FFF\uF900-\uFAFF\u{20000}-\u{3FFFF}\u{E0100}-\u{E01EF}]+|[ァ-ヺー]+|[A-Za-zＡ-Ｚａ-ｚ]+|[0-9０-９]+)$/u;
 const MAX_IMPLICIT_BASE_LENGTH = 40;
-const HEADER = /^([^\n]{1,100})\n([^\n]{1,40})\n\n+/;
+const HEADER = /^([^\n]{1,100})\n([^\n]{1,40})\n(?:[ \t]*\n)+/;
 const COLOPHON = /^底本：/m;
 
 /** Converts ruby to our markup, restores rare characters, and drops the notes and the legend. */
@@ -38,7 +39,7 @@ export function splitAozoraHeader(
 ): { title: string; author: string; body: string } | null {
   const header = HEADER.exec(text);
   if (!header || !COLOPHON.test(text)) return null;
-  return { title: header[1], author: header[2], body: text.slice(header[0].length) };
+  return { title: header[1].trim(), author: header[2].trim(), body: text.slice(header[0].length) };
 }
 
 function restoreCharacter(description: string): string {

@@ -101,11 +101,9 @@ function writeOverlay(book: BookModel): string {
     return `<par id="par-${id}"><text src="${CONTENT_NAME}#${id}" /><audio src="${getAudioName(index)}" clipBegin="0.000s" clipEnd="${formatSeconds(durationMs)}" /></par>`;
   });
   return `${XML_DECLARATION}
-<smil xmlns="http://www.w3.org/ns/SMIL" xmlns:epub="http://www.idpf.org/2007/ops" version="3.0">
+<smil xmlns="http://www.w3.org/ns/SMIL" version="3.0">
 <body>
-<seq epub:textref="${CONTENT_NAME}">
 ${pars.join('\n')}
-</seq>
 </body>
 </smil>
 `;

@@ -39,7 +39,7 @@ const SHARED_PUNCTUATION = /[‐―‘’“”…†‡‰′″§°±¶×÷←
 const STOPS = /^[、。，．]/;
 const SMALL_KANA = /^[ぁぃぅぇぉっゃゅょゎゕゖァィゥェォッャュョヮヵヶㇰ-ㇿ]/;
 const MIRRORED_FORMS = /^[ー〜～〰]/;
-const ROTATED_FULL_WIDTH = /^[〈-】〔-〛〝-〟゠（）－：；＜＝＞［］＿｛｜｝｟｠￣\uFF61-\uFFDF]/;
+const ROTATED_FULL_WIDTH = /^[〈-】〔-〛〝-〟゠（）－：＜＝＞［］＿｛｜｝｟｠￣\uFF61-\uFFDF]/;
 const UPRIGHT =
   /^[§±×÷‖†‡‰※‼⁂⁇-⁉⁑\u2100-\u218F∞∴∵\u2460-\u24FF\u25A0-\u2767\u2776-\u2793\u2E80-\uFAFF\uFE10-\u{10FFFF}]|[\p{Emoji_Presentation}\uFE0F]/u;
 

@@ -91,6 +91,10 @@ describe('tidyTextFields', () => {
     });
   });
 
+  it('drops the legend of a file whose lines have trailing spaces', () => {
+    expect(tidyText(AOZORA_FILE.replaceAll('\r', '  \r'))).not.toContain('記号について');
+  });
+
   it('keeps a title that the user typed', () => {
     expect(tidyTextFields({ title: '宿題', author: null, body: AOZORA_FILE }).title).toBe('宿題');
   });
