@@ -67,6 +67,22 @@ for (const direction of ['vertical', 'horizontal']) {
     await expect(getHighlight(page, 24)).toBeInViewport({ ratio: 0.9 });
   });
 
+  test(`Reader view goes back to the title of a ${direction} page`, async ({ page }) => {
+    await openNewBook(page, { body: LONG_PARAGRAPH, editorControls });
+    await clickControls(page, 'recording-mode-assessment');
+    for (let count = 0; count < 30; count++) await page.keyboard.press('Space');
+    await waitUntilInView(page, 29);
+    await page.setViewportSize({ width: 390, height: 700 });
+    await clickControls(
+      page,
+      'recording-stop',
+      'results-discard',
+      'recording-reader',
+      'reader-button',
+    );
+    await expect(getHighlight(page, 0)).toBeInViewport();
+  });
+
   test(`a ${direction} novel mounts only what is near the screen`, async ({ page }) => {
     await openNewBook(page, { body: LONG_PARAGRAPH.repeat(140), editorControls });
     await page.waitForTimeout(1000);

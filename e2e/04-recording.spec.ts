@@ -64,7 +64,13 @@ test('extra presses after the last phrase overwrite nothing', async ({ page }) =
 
 test('a moved cut is there when the waveform is opened again', async ({ page }) => {
   const openCut = () =>
-    clickControls(page, 'recording-options', 'phrase-waveform', 'waveform-target-after');
+    clickControls(
+      page,
+      'recording-phrase-0',
+      'recording-options',
+      'phrase-waveform',
+      'waveform-target-after',
+    );
   await openNewBook(page);
   await recordPhrases(page);
   await openCut();

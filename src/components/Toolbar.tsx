@@ -4,11 +4,13 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type ControlProps } from './Touchable';
 import { UiText } from './UiText';
+import type { ColorToken } from '../config/colors';
 import { RADIUS, SPACE } from '../config/spacing';
 import { usePalette } from '../context/AppearanceContext';
 
 interface ToolButtonProps extends ControlProps {
   readonly icon: IconName;
+  readonly color?: ColorToken;
   readonly spokenLabel?: string;
   readonly isBusy?: boolean;
 }
@@ -16,6 +18,7 @@ interface ToolButtonProps extends ControlProps {
 /** A toolbar item: an icon over a short label. */
 export function ToolButton({
   icon,
+  color = 'primary',
   label,
   spokenLabel,
   isBusy,
@@ -34,9 +37,9 @@ export function ToolButton({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={palette.primary} />
       ) : (
-        <Icon name={icon} color="primary" size={20} />
+        <Icon name={icon} color={color} size={20} />
       )}
-      <UiText variant="label" color="primary" isCentered>
+      <UiText variant="label" color={color} isCentered>
         {label}
       </UiText>
     </Touchable>

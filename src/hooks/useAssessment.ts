@@ -80,10 +80,13 @@ export function useAssessment(
     },
     releaseResults: async () => {
       if (!results) return true;
+      const hasAnnotations = results.miscues.size > 0 || results.readerCode !== '';
       const answer = await openDialog({
         tone: 'warning',
         title: t(results.wasShared ? 'results.leave_shared_title' : 'results.leave_title'),
-        message: t(results.wasShared ? 'results.leave_shared_message' : 'results.leave_message'),
+        message:
+          t(results.wasShared ? 'results.leave_shared_message' : 'results.leave_message') +
+          (hasAnnotations ? `\n${t('results.leave_annotations')}` : ''),
         confirmLabel: t(results.wasShared ? 'results.leave_saved' : 'results.export'),
         alternativeLabel: t(results.wasShared ? 'results.export' : 'results.leave_discard'),
         cancelLabel: t('common.cancel'),

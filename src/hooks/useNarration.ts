@@ -65,9 +65,8 @@ export function useNarration(project: OpenProject, transport: Transport): Narrat
       const { recordedCount, phraseCount } = project.snapshot.getState().project;
       if (!isComplete) return;
       device.accessibility.announceMessage(t('book.progress', { recordedCount, phraseCount }));
-      if (recordedCount > 1 && !settings.state.getState().hasSeenRecordingIntro) {
-        await settings.updateSettings({ hasSeenRecordingIntro: true }).catch(ignoreError);
-      }
+      // Play and the phrase menu then apply to the retake.
+      if (phraseIndices.length === 1) transport.selectPhrase(phraseIndices[0]);
     },
     playPhrase: (phraseIndex) => void playPhrases(phraseIndex, phraseIndex + 1),
     playOnward: async () => {

@@ -10,6 +10,7 @@ import { LoadingScreen } from '../components/LoadingScreen';
 import { ReadingPage } from '../components/page/ReadingPage';
 import { ControlPanel } from '../components/recording/ControlPanel';
 import { ReaderButton, ReaderExit } from '../components/recording/ReaderControls';
+import { RecordingIntro } from '../components/recording/RecordingIntro';
 import { RecordingSheets } from '../components/recording/RecordingSheets';
 import { RecordingTools } from '../components/recording/RecordingTools';
 import { ScreenFrame, ScreenHeader } from '../components/ScreenFrame';
@@ -115,6 +116,7 @@ function LoadedRecording({
           ) : (
             <ControlPanel controller={controller} recordHandlers={recordHandlers}>
               {areToolsInPanel && tools}
+              {areToolsInPanel && <RecordingIntro controller={controller} floats={false} />}
             </ControlPanel>
           )}
           <Fill>
@@ -139,6 +141,9 @@ function LoadedRecording({
                   isPageInteractive && openSheet({ name: 'phrase', phraseIndex })
                 }
               />
+              {!reader.phase && !areToolsInPanel && (
+                <RecordingIntro controller={controller} floats />
+              )}
             </Fill>
           </Fill>
         </Fill>

@@ -51,7 +51,7 @@ describe('authoring', () => {
 
   it('replaces every phrase read from here until Stop', async () => {
     await recordMissingPhrases(app, project);
-    await openBook('recording-options', 'phrase-record-from-here');
+    await openBook('recording-phrase-0', 'recording-options', 'phrase-record-from-here');
     await readTones([800, 900], 'enter');
     expect(await readPhrasePitches(app, project)).toEqual([800, 900, 500]);
   });

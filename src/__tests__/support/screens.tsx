@@ -22,6 +22,14 @@ export function settleScreen(action = () => {}) {
   });
 }
 
+// The lists draw their remaining rows from their own timers, which can fire between two acts.
+const printError = console.error;
+console.error = (message, componentName, ...rest) => {
+  const isListTimer =
+    /not wrapped in act/.test(message) && /FlashList|VirtualizedList/.test(componentName);
+  if (!isListTimer) printError(message, componentName, ...rest);
+};
+
 export async function mountApp(app) {
   const App = createApp({ ...app, VideoPlayer: ({ testID }) => <View testID={testID} /> });
   render(<App />);

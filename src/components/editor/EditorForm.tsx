@@ -11,7 +11,8 @@ import { LINE_HEIGHT_RATIO, TYPE_SCALE } from '../../config/typography';
 import type { BodyEditing } from '../../hooks/useBodyEditing';
 import type { DraftEditor } from '../../hooks/useDraft';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { countParagraphs } from '../../lib/project/draft';
+import { useWindowShape } from '../../hooks/useWindowShape';
+import { listParagraphs } from '../../lib/project/draft';
 import { detectLanguage } from '../../lib/text/language';
 import { Banner } from '../Banner';
 import { Card } from '../Layout';
@@ -19,7 +20,7 @@ import { ScrollArea } from '../ScrollArea';
 import { TextField } from '../TextField';
 
 // The body scrolls by itself at a height that fits above the keyboard, so the cursor stays in view.
-const BODY_SHARE_OF_WINDOW = 0.3;
+const BODY_SHARE_OF_WINDOW = { narrow: 0.3, short: 0.3, wide: 0.4 };
 
 interface EditorFormProps {
   readonly editor: DraftEditor;
@@ -30,10 +31,10 @@ interface EditorFormProps {
 export function EditorForm({ editor, bodyEditing, bodyInputRef }: EditorFormProps): ReactElement {
   const { t } = useTranslation();
   const { draft, settledDraft, updateDraft, invalidFields } = editor;
-  const bodyHeight = useWindowDimensions().height * BODY_SHARE_OF_WINDOW;
+  const bodyHeight = useWindowDimensions().height * BODY_SHARE_OF_WINDOW[useWindowShape()];
   const detectedLanguage = useMemo(() => detectLanguage(settledDraft), [settledDraft]);
-  const paragraphCount = useMemo(
-    () => countParagraphs(settledDraft.body, MAX_MEDIA_PARAGRAPH_INDEX),
+  const paragraphs = useMemo(
+    () => listParagraphs(settledDraft.body, MAX_MEDIA_PARAGRAPH_INDEX),
     [settledDraft.body],
   );
   const updateSplitOptions = useStableCallback(editor.updateSplitOptions);
@@ -113,7 +114,7 @@ export function EditorForm({ editor, bodyEditing, bodyInputRef }: EditorFormProp
         onChangeSplit={updateSplitOptions}
       />
       {draft.media.length > 0 && (
-        <MediaList media={draft.media} paragraphCount={paragraphCount} onChange={updateDraft} />
+        <MediaList media={draft.media} paragraphs={paragraphs} onChange={updateDraft} />
       )}
     </ScrollArea>
   );

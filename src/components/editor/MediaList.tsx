@@ -5,8 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { MAX_MEDIA_COUNT, MAX_MEDIA_PARAGRAPH_INDEX } from '../../config/limits';
 import { RADIUS } from '../../config/spacing';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { useMediaUris } from '../../hooks/useMediaUris';
 import { arrangeMedia, getLastMediaParagraph, swapMedia } from '../../lib/project/media';
+import { truncateText } from '../../lib/text/truncateText';
 import type { Draft, MediaItem } from '../../types/project';
 import { Banner } from '../Banner';
 import { IconButton } from '../Button';
@@ -14,19 +16,19 @@ import { IconTile } from '../Icon';
 import { Card, Row, Section } from '../Layout';
 import { Stepper } from '../Stepper';
 import { TextField } from '../TextField';
-import { UiText } from '../UiText';
+import { HelpText, UiText } from '../UiText';
 
 const THUMBNAIL_SIZE = 56;
 
 interface MediaListProps {
   readonly media: readonly MediaItem[];
-  readonly paragraphCount: number;
+  readonly paragraphs: readonly string[];
   readonly onChange: (changes: Pick<Draft, 'media'>) => void;
 }
 
 export const MediaList = memo(function MediaList({
   media,
-  paragraphCount,
+  paragraphs,
   onChange,
 }: MediaListProps): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +41,7 @@ export const MediaList = memo(function MediaList({
           key={item.id}
           item={item}
           isLast={index === items.length - 1}
-          lastParagraph={getLastMediaParagraph(paragraphCount)}
+          paragraphs={paragraphs}
           onUpdate={(changes) =>
             onChange({
               media: items.map((other) => (other === item ? { ...item, ...changes } : other)),
@@ -56,7 +58,7 @@ export const MediaList = memo(function MediaList({
 interface MediaCardProps {
   readonly item: MediaItem;
   readonly isLast: boolean;
-  readonly lastParagraph: number;
+  readonly paragraphs: readonly string[];
   readonly onUpdate: (changes: Partial<MediaItem>) => void;
   readonly onMove: (offset: number) => void;
   readonly onRemove: () => void;
@@ -65,16 +67,30 @@ interface MediaCardProps {
 function MediaCard({
   item,
   isLast,
-  lastParagraph,
+  paragraphs,
   onUpdate,
   onMove,
   onRemove,
 }: MediaCardProps): ReactElement {
   const { t } = useTranslation();
+  const confirmAction = useConfirmation();
   const uris = useMediaUris(item);
   const name = t(`media.${item.kind}_name`, { number: item.order + 1 });
   const testID = `editor-media-${item.order}`;
+  const lastParagraph = getLastMediaParagraph(paragraphs.length);
   const paragraphIndex = Math.min(item.paragraphIndex, lastParagraph);
+
+  async function removeIfConfirmed(): Promise<void> {
+    if (
+      await confirmAction({
+        title: t('media.remove_title', { name }),
+        message: t('media.remove_message'),
+        confirmLabel: t('media.remove', { name }),
+      })
+    )
+      onRemove();
+  }
+
   return (
     <Card testID={testID}>
       <Row wraps style={styles.heading}>
@@ -110,7 +126,7 @@ function MediaCard({
             color="danger"
             label={t('media.remove', { name })}
             testID={`${testID}-remove`}
-            onPress={onRemove}
+            onPress={() => void removeIfConfirmed()}
           />
         </Row>
       </Row>
@@ -127,6 +143,11 @@ function MediaCard({
         step={1}
         onChange={(index) => onUpdate({ paragraphIndex: index })}
       />
+      {paragraphs.length > 0 && (
+        <HelpText>
+          {t('media.position', { text: truncateText(paragraphs[paragraphIndex - 1]) })}
+        </HelpText>
+      )}
       <TextField
         label={t('media.description')}
         placeholder={t('media.description_placeholder')}

@@ -6,6 +6,7 @@ import type { DraftEditor } from '../../hooks/useDraft';
 import { convertToFullWidth, listHalfWidthCharacters } from '../../lib/editing/fullWidth';
 import { findTextProblems } from '../../lib/editing/textProblems';
 import { canTidyText, tidyTextFields, type TextFields } from '../../lib/editing/tidyText';
+import { containsJapanese } from '../../lib/text/language';
 import { truncateText } from '../../lib/text/truncateText';
 import { Banner } from '../Banner';
 
@@ -24,6 +25,7 @@ export function TextNotices({
   const { title, body } = settledDraft;
   const isVertical = draft.direction === 'vertical';
   const canTidy = useMemo(() => canTidyText(body), [body]);
+  const isJapanese = useMemo(() => containsJapanese(body), [body]);
   const problems = useMemo(() => findTextProblems(body), [body]);
   const halfWidthCharacters = useMemo(
     () => (isVertical ? listHalfWidthCharacters(`${title}\n${body}`) : []),
@@ -65,7 +67,7 @@ export function TextNotices({
           <Banner
             tone="info"
             testID="editor-tidy-offer"
-            message={t('editor.tidy_offer')}
+            message={t(isJapanese ? 'editor.tidy_offer_notation' : 'editor.tidy_offer_line_breaks')}
             action={{ label: t('editor.tidy'), testID: 'editor-tidy', onPress: tidyDraft }}
           />
         )

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { FlatList } from 'react-native';
 
 import { renderPageBlock } from './PageBlockView';
@@ -78,6 +78,8 @@ export function ColumnList({
 }: BlockListProps): ReactElement {
   const listRef = useRef<FlatList<PageBlock>>(null);
   const { blocks } = layout;
+  // While it has an initial index, the list can take offset 0 for "not scrolled yet" and draw nothing.
+  const [pendingIndex, setPendingIndex] = useState(initialIndex);
   useImperativeHandle(ref, () => ({
     scrollToBlock: (index, animated) => listRef.current?.scrollToIndex({ index, animated }),
   }));
@@ -96,7 +98,7 @@ export function ColumnList({
         offset: blocks[index].blockOffset * em,
         length: blocks[index].blockSize * em,
       })}
-      initialScrollIndex={initialIndex}
+      initialScrollIndex={pendingIndex}
       initialNumToRender={Math.ceil(layout.viewportBlockSize / layout.metrics.pitch)}
       maxToRenderPerBatch={4}
       windowSize={3}
@@ -104,9 +106,10 @@ export function ColumnList({
       removeClippedSubviews={false}
       scrollEventThrottle={16}
       tabIndex={tabIndex}
-      onScroll={({ nativeEvent }) =>
-        onScroll(nativeEvent.contentOffset.x / em, nativeEvent.layoutMeasurement.width / em)
-      }
+      onScroll={({ nativeEvent }) => {
+        setPendingIndex(0);
+        onScroll(nativeEvent.contentOffset.x / em, nativeEvent.layoutMeasurement.width / em);
+      }}
     />
   );
 }

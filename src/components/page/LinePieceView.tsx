@@ -105,8 +105,8 @@ function Highlight({ piece, isActive }: PieceProps & { readonly isActive: boolea
       HIGHLIGHT_PADDING,
   );
   const box = {
-    inlineOffset: 0,
-    inlineSize: piece.inlineSize,
+    inlineOffset: -HIGHLIGHT_PADDING / 2,
+    inlineSize: piece.inlineSize + HIGHLIGHT_PADDING,
     blockOffset,
     blockSize: baseStart + 1 + 2 * HIGHLIGHT_PADDING - blockOffset,
   };

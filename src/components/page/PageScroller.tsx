@@ -35,28 +35,27 @@ export const PageScroller = memo(function PageScroller({
 
   useEffect(() => {
     let frame = 0;
-    function followCursor(): void {
+    const unsubscribe = cursor.subscribe(() => {
       const phraseIndex = cursor.getState()?.phraseIndex;
       const index =
         phraseIndex === undefined
           ? null
           : findScrollTarget(layout, phraseIndex, scrollOffsetRef.current);
       if (index === null) return;
-      const isNear =
-        Math.abs(layout.blocks[index].blockOffset - scrollOffsetRef.current) <=
-        layout.viewportBlockSize;
-      listRef.current?.scrollToBlock(index, isNear && !reducesMotion);
-    }
-    // Deferred so that the highlight is drawn first.
-    const unsubscribe = cursor.subscribe(() => {
+      const { blockOffset } = layout.blocks[index];
+      const isNear = Math.abs(blockOffset - scrollOffsetRef.current) <= layout.viewportBlockSize;
+      // Recorded at once in case a new layout comes first. The scroll waits for the highlight's frame.
+      position.recordScroll(layout, blockOffset);
       cancelAnimationFrame(frame);
-      frame = requestAnimationFrame(followCursor);
+      frame = requestAnimationFrame(() =>
+        listRef.current?.scrollToBlock(index, isNear && !reducesMotion),
+      );
     });
     return () => {
       unsubscribe();
       cancelAnimationFrame(frame);
     };
-  }, [cursor, layout, reducesMotion]);
+  }, [cursor, layout, position, reducesMotion]);
 
   return (
     <BlockList

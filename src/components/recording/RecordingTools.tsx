@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../config/spacing';
-import { useServices, useSettings } from '../../context/ServicesContext';
+import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import type { ControllerProps } from '../../hooks/useRecordingController';
-import { useUpdateSettings } from '../../hooks/useUpdateSettings';
 import { Banner } from '../Banner';
 import { Toolbar, ToolButton } from '../Toolbar';
 
@@ -15,7 +14,7 @@ interface RecordingToolsProps extends ControllerProps {
   readonly onEnterReaderView: () => void;
 }
 
-/** The toolbar and the notices above the page. */
+/** The toolbar and the microphone notice above the page. */
 export function RecordingTools({
   controller,
   onEditText,
@@ -23,10 +22,21 @@ export function RecordingTools({
 }: RecordingToolsProps): ReactElement {
   const { t } = useTranslation();
   const { environment } = useServices().device;
-  const { hasSeenRecordingIntro } = useSettings();
-  const updateSettings = useUpdateSettings();
   const runAction = useAction();
   const { isReading, openSheet, transport, canRecord } = controller;
+
+  /** For the selected phrase, or else the one recorded last. */
+  function openPhraseMenu(): void {
+    const latestClip = controller.project.snapshot
+      .getState()
+      .clips.filter((clip) => !clip.stale)
+      .at(-1);
+    openSheet({
+      name: 'phrase',
+      phraseIndex: (transport.cursor.getState() ?? latestClip)?.phraseIndex ?? 0,
+    });
+  }
+
   return (
     <View style={styles.tools}>
       <Toolbar>
@@ -50,12 +60,7 @@ export function RecordingTools({
           spokenLabel={t('phrase.menu')}
           testID="recording-options"
           disabled={isReading || controller.mode === 'assessment'}
-          onPress={() =>
-            openSheet({
-              name: 'phrase',
-              phraseIndex: transport.cursor.getState()?.phraseIndex ?? 0,
-            })
-          }
+          onPress={openPhraseMenu}
         />
         <ToolButton
           icon="happy-outline"
@@ -82,18 +87,6 @@ export function RecordingTools({
             label: t('common.open_settings'),
             testID: 'recording-open-settings',
             onPress: () => void runAction(() => environment.openSystemSettings()),
-          }}
-        />
-      )}
-      {canRecord && !hasSeenRecordingIntro && controller.mode === 'authoring' && (
-        <Banner
-          tone="info"
-          testID="recording-intro"
-          message={t('recording.intro')}
-          action={{
-            label: t('common.ok'),
-            testID: 'recording-intro-dismiss',
-            onPress: () => updateSettings({ hasSeenRecordingIntro: true }),
           }}
         />
       )}

@@ -11,7 +11,7 @@ import { truncateText } from '../../lib/text/truncateText';
 import { MISCUES, type Miscue } from '../../types/assessment';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
-import { Row } from '../Layout';
+import { Fill, Row } from '../Layout';
 import { ProgressBar } from '../Progress';
 import { SegmentedControl } from '../SegmentedControl';
 import { joinLabel, Touchable } from '../Touchable';
@@ -45,8 +45,10 @@ export function ResultRowView({
         onPress={onToggle}
         style={styles.summary}
       >
-        <Row wraps style={styles.spread}>
-          <UiText>{text}</UiText>
+        <Row>
+          <Fill>
+            <UiText>{text}</UiText>
+          </Fill>
           <UiText variant="smallBold">{row.duration}</UiText>
         </Row>
         <ProgressBar fraction={row.barFraction} trackColor="track" thickness={8} />
@@ -86,6 +88,6 @@ const createStyles = (palette: Palette) =>
       borderTopColor: palette.border,
     },
     summary: { gap: SPACE.xs, borderRadius: RADIUS.sm, outlineOffset: SPACE.xs },
-    spread: { justifyContent: 'space-between', rowGap: 0 },
+    spread: { justifyContent: 'space-between' },
     notes: { flexShrink: 1 },
   });

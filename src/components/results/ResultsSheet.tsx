@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,11 +7,12 @@ import { ResultFigures } from './ResultFigures';
 import { ResultRowView } from './ResultRowView';
 import { ResultsTools } from './ResultsTools';
 import { SPACE } from '../../config/spacing';
+import { useReduceMotion } from '../../context/AppearanceContext';
 import type { ReadingResults } from '../../hooks/useAssessment';
 import { useHasElapsed } from '../../hooks/useHasElapsed';
 import type { ControllerProps } from '../../hooks/useRecordingController';
 import { useStore } from '../../hooks/useStore';
-import { measurePhrases } from '../../lib/assessment/readingMetrics';
+import { measurePhrases, type PhraseMeasure } from '../../lib/assessment/readingMetrics';
 import { createResultsView } from '../../lib/assessment/resultsView';
 import { getBookLanguage } from '../../lib/text/language';
 import type { Miscue } from '../../types/assessment';
@@ -21,7 +22,7 @@ import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 import { HelpText } from '../UiText';
 
-// The footer opens under the finger that was tapping Record. One tap too many must not hit a button.
+// The footer opens under the finger that was tapping Record. One tap too many must not press it.
 const STRAY_TAP_GUARD_MS = 900;
 
 export function ResultsSheet({
@@ -34,6 +35,8 @@ export function ResultsSheet({
   const { phrases } = snapshot.text;
   const { session, miscues, earlierDurations } = results;
   const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
+  const listRef = useRef<FlashListRef<PhraseMeasure>>(null);
+  const reducesMotion = useReduceMotion();
   const isGuarded = !useHasElapsed(STRAY_TAP_GUARD_MS);
   const language = getBookLanguage(snapshot.project);
   const measures = useMemo(() => measurePhrases(session, phrases), [session, phrases]);
@@ -46,16 +49,21 @@ export function ResultsSheet({
     [session, measures, phrases, language, miscues, earlierDurations, t],
   );
 
+  // The marks open below their row, which may be the last one in view.
+  useEffect(() => {
+    if (expandedIndex !== null)
+      void listRef.current?.scrollToIndex({
+        index: expandedIndex,
+        viewPosition: 0.5,
+        animated: !reducesMotion,
+      });
+  }, [expandedIndex, reducesMotion]);
+
   function markPhrase(phraseIndex: number, miscue: Miscue | 'none'): void {
     const nextMiscues = new Map(miscues);
     if (miscue === 'none') nextMiscues.delete(phraseIndex);
     else nextMiscues.set(phraseIndex, miscue);
     assessment.updateResults({ miscues: nextMiscues });
-  }
-
-  function discardResults(): void {
-    closeSheet();
-    assessment.discardResults();
   }
 
   return (
@@ -65,27 +73,18 @@ export function ResultsSheet({
       contentKind="list"
       onClose={closeSheet}
       footer={
-        <>
-          <Button
-            grows
-            icon="share-outline"
-            label={t('results.export')}
-            testID="results-export"
-            disabled={isGuarded}
-            onPress={() => void assessment.exportCsv()}
-          />
-          <Button
-            grows
-            variant="outline"
-            label={t('common.discard')}
-            testID="results-discard"
-            disabled={isGuarded}
-            onPress={discardResults}
-          />
-        </>
+        <Button
+          grows
+          icon="share-outline"
+          label={t('results.export')}
+          testID="results-export"
+          disabled={isGuarded}
+          onPress={() => void assessment.exportCsv()}
+        />
       }
     >
       <FlashList
+        ref={listRef}
         data={measures}
         tabIndex={-1}
         keyboardShouldPersistTaps="handled"

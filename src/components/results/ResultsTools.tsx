@@ -17,9 +17,9 @@ interface ResultsToolsProps extends ControllerProps {
   readonly view: ResultsView;
 }
 
-/** The report and the comparison. */
+/** The report, the comparison, and Discard, which is kept away from where Record and Stop were. */
 export function ResultsTools({
-  controller: { project, assessment },
+  controller: { project, assessment, closeSheet },
   results,
   view,
 }: ResultsToolsProps): ReactElement {
@@ -71,6 +71,16 @@ export function ResultsTools({
         spokenLabel={t('results.compare_spoken')}
         testID="results-compare"
         onPress={() => void runAction(compareReadings)}
+      />
+      <ToolButton
+        icon="trash-outline"
+        color="danger"
+        label={t('common.discard')}
+        testID="results-discard"
+        onPress={() => {
+          closeSheet();
+          assessment.discardResults();
+        }}
       />
     </Toolbar>
   );

@@ -54,7 +54,7 @@ export function summarizeReading(
   miscues: MiscueMap,
   language: Language,
 ): ReadingSummary {
-  const bodyMeasures = measures.slice(1);
+  const bodyMeasures = measures.filter(({ phraseIndex }) => phraseIndex > 0);
   const readMeasures = bodyMeasures.filter(
     ({ phraseIndex }) => miscues.get(phraseIndex) !== 'skipped',
   );

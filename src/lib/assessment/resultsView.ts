@@ -4,7 +4,6 @@ import type { EarlierDurations } from './readCsv';
 import { summarizeReading, type MiscueMap, type PhraseMeasure } from './readingMetrics';
 import type { AssessmentSession, Miscue } from '../../types/assessment';
 import type { Language } from '../../types/project';
-import { sumBy } from '../math';
 
 const NO_VALUE = '–';
 
@@ -48,6 +47,7 @@ export interface ResultsView {
 export function createResultsView(input: ResultsInput, t: TFunction): ResultsView {
   const { session, measures, phraseCount, language, miscues, earlierDurations } = input;
   const summary = summarizeReading(measures, miscues, language);
+  const rateLabel = t(`results.rate_${language}`);
   const formatRate = (rate: number | null): string =>
     rate === null ? NO_VALUE : t('units.number', { value: Math.round(rate) });
   const slowestPace = measures.reduce(
@@ -63,8 +63,8 @@ export function createResultsView(input: ResultsInput, t: TFunction): ResultsVie
     },
     {
       id: 'total',
-      label: t('results.total_time'),
-      value: t('units.milliseconds', { value: summary.totalMs }),
+      label: t('results.total_time', { totalMs: summary.totalMs }),
+      value: formatDuration(summary.totalMs, t),
     },
   ];
   if (summary.moraePerMinute !== null) {
@@ -74,12 +74,33 @@ export function createResultsView(input: ResultsInput, t: TFunction): ResultsVie
       value: formatRate(summary.moraePerMinute),
     });
   }
-  if (earlierDurations) figures.push(describeOverallChange(measures, earlierDurations, t));
+  if (earlierDurations) {
+    // Only the phrases that both readings reached are compared.
+    const sharedMeasures = measures.filter(({ phraseIndex }) => earlierDurations.has(phraseIndex));
+    const earlierMeasures = sharedMeasures.map((measure) => ({
+      ...measure,
+      durationMs: earlierDurations.get(measure.phraseIndex) ?? 0,
+    }));
+    const current = summarizeReading(sharedMeasures, miscues, language);
+    const earlier = summarizeReading(earlierMeasures, miscues, language);
+    figures.push(
+      {
+        id: 'rate-change',
+        label: t('results.rate_change', { unit: rateLabel }),
+        value: `${formatRate(earlier.ratePerMinute)} → ${formatRate(current.ratePerMinute)}`,
+      },
+      {
+        id: 'change',
+        label: t('results.overall_change', { count: sharedMeasures.length }),
+        value: describeChange(current.totalMs - earlier.totalMs, t),
+      },
+    );
+  }
 
   return {
     headline: {
       id: 'rate',
-      label: t(`results.rate_${language}`),
+      label: rateLabel,
       value: formatRate(summary.ratePerMinute),
     },
     figures,
@@ -107,23 +128,13 @@ export function createResultsView(input: ResultsInput, t: TFunction): ResultsVie
   };
 }
 
-/** Compares only the phrases that both readings reached. */
-function describeOverallChange(
-  measures: readonly PhraseMeasure[],
-  earlierDurations: EarlierDurations,
-  t: TFunction,
-): ResultFigure {
-  const sharedMeasures = measures.filter(({ phraseIndex }) => earlierDurations.has(phraseIndex));
-  const currentMs = sumBy(sharedMeasures, (measure) => measure.durationMs);
-  const earlierMs = sumBy(
-    sharedMeasures,
-    (measure) => earlierDurations.get(measure.phraseIndex) ?? 0,
-  );
-  return {
-    id: 'change',
-    label: t('results.overall_change', { count: sharedMeasures.length, earlierMs, currentMs }),
-    value: describeChange(currentMs - earlierMs, t),
-  };
+function formatDuration(durationMs: number, t: TFunction): string {
+  const tenths = Math.round(durationMs / 100);
+  const minutes = Math.floor(tenths / 600);
+  const seconds = ((tenths % 600) / 10).toFixed(1);
+  return minutes > 0
+    ? t('units.minutes_and_seconds', { minutes, seconds })
+    : t('units.seconds', { value: seconds });
 }
 
 function describeChange(differenceMs: number, t: TFunction): string {

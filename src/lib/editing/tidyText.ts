@@ -2,6 +2,7 @@ import { convertAozoraNotation, splitAozoraHeader } from './aozora';
 import { unwrapProse } from './unwrapProse';
 import type { ProjectContent } from '../../types/project';
 import { normalizeText } from '../text/normalizeText';
+import { getPlainTitle } from '../text/parseBookText';
 
 // Our own markup, as a Japanese keyboard types it.
 const FULL_WIDTH_RUBY = /｛([^｛｝｜{}|\n]+)｜([ぁ-ヺー]+)｝/g;
@@ -20,9 +21,15 @@ export function canTidyText(body: string): boolean {
   return tidyText(body) !== normalizeText(body);
 }
 
-/** Tidies the body. An Aozora file pasted into an untitled book also gives its title and author. */
+/** Tidies the body. An Aozora file's header moves to the title and author, unless they differ. */
 export function tidyTextFields({ title, author, body }: TextFields): TextFields {
   const tidiedBody = tidyText(body);
-  const header = title.trim() === '' && !author ? splitAozoraHeader(tidiedBody) : null;
-  return header ?? { title, author, body: tidiedBody };
+  const header = splitAozoraHeader(tidiedBody);
+  const fitsFields = header && ['', getPlainTitle(header.title)].includes(getPlainTitle(title));
+  if (!fitsFields) return { title, author, body: tidiedBody };
+  return {
+    title: title.trim() || header.title,
+    author: author || header.author,
+    body: header.body,
+  };
 }

@@ -10,11 +10,14 @@ const MAX_WRAP_WIDTH = 130;
 // Text copied from a proportional font wraps at a character count that varies.
 const FULL_LINE_RATIO = 0.85;
 const LOWERCASE_START = /^["'“‘(_]*[a-z]/;
+// The second line of a long numbered item, which hangs under its text.
+const HANGING_INDENT = /^(\d{1,2}[.)]\s.{45,130}\n)[ \t]+(?=[a-z](?![.)]))/gm;
 // Neither an indent nor a bullet nor a list number.
 const PROSE_START = /^(?!(?:[A-Za-z]|\d{1,2})[.)]\s)["'“‘(_$]*[A-Za-z\d]/;
 
 /** Joins the lines of hard-wrapped English prose. */
-export function unwrapProse(text: string): string {
+export function unwrapProse(source: string): string {
+  const text = source.replace(HANGING_INDENT, (_, firstLine: string) => `${firstLine.trimEnd()} `);
   const wrapWidth = estimateWrapWidth(text.split('\n'));
   if (wrapWidth < MIN_WRAP_WIDTH || wrapWidth > MAX_WRAP_WIDTH) return text;
   // The separators are captured, and pass through unchanged because none of their lines is full.

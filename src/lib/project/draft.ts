@@ -32,19 +32,21 @@ export function createDraftOf(project: Project, media: readonly MediaItem[]): Dr
 export function findEmptyFields(draft: Draft): { title: boolean; body: boolean } {
   return {
     title: getPlainTitle(draft.title).trim() === '',
-    body: countParagraphs(draft.body, 1) === 0,
+    body: listParagraphs(draft.body, 1).length === 0,
   };
 }
 
-/** Counts non-blank lines up to `maxCount`, without parsing the rest of a long body. */
-export function countParagraphs(body: string, maxCount: number): number {
-  let count = 0;
+/** The base text of the first non-blank lines, without parsing the rest of a long body. */
+export function listParagraphs(body: string, maxCount: number): string[] {
+  const paragraphs: string[] = [];
   for (const [rawLine] of body.matchAll(/.+/g)) {
-    const lines = normalizeText(rawLine).split('\n');
-    count += lines.filter((line) => parseMarkup(line).baseText.trim() !== '').length;
-    if (count >= maxCount) return maxCount;
+    for (const line of normalizeText(rawLine).split('\n')) {
+      const text = parseMarkup(line).baseText.trim();
+      if (text !== '') paragraphs.push(text);
+      if (paragraphs.length === maxCount) return paragraphs;
+    }
   }
-  return count;
+  return paragraphs;
 }
 
 export function hasSameText(left: BookSource, right: BookSource): boolean {

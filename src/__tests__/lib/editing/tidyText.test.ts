@@ -31,6 +31,11 @@ describe('tidyText', () => {
     expect(tidyText(body)).toBe(expected);
   });
 
+  it('joins a numbered question that wraps under its number', () => {
+    const firstLine = '5. Write two sentences about what the fox does when he';
+    expect(tidyText(`${firstLine}\n    sees the dog.`)).toBe(`${firstLine} sees the dog.`);
+  });
+
   it('joins hard-wrapped prose and keeps its paragraphs', () => {
     const lines = [
       'The fox went down to the river early in the morning and met Mr.',

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { countParagraphs } from '../../../lib/project/draft';
+import { listParagraphs } from '../../../lib/project/draft';
 import { parseMarkup } from '../../../lib/text/markup';
 import { normalizeText } from '../../../lib/text/normalizeText';
 import { hostileTextArbitrary, splitOptionsArbitrary } from '../../support/arbitraries';
@@ -70,7 +70,7 @@ describe('parseBookText', () => {
     fc.assert(
       fc.property(
         hostileTextArbitrary,
-        (body) => countParagraphs(body, 1000) === parseBody(body).paragraphCount,
+        (body) => listParagraphs(body, 1000).length === parseBody(body).paragraphCount,
       ),
       { numRuns: 300 },
     );

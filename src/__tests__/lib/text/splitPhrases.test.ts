@@ -62,6 +62,16 @@ describe('splitPhrases', () => {
     ['a period before a comma', 'Warne & Co., 1902', ['Warne & Co., 1902']],
     ['a number at a sentence end', 'I am 7. You are 8.', ['I am 7.', 'You are 8.']],
     ['an indented list number', '　12. Count them.', ['12. Count them.']],
+    [
+      'choices in one line',
+      'Circle one: a. cat   b. dog\tc. fox',
+      ['Circle one: a. cat   b. dog\tc. fox'],
+    ],
+    [
+      'a letter at a sentence end',
+      'It was plan B. The dog woke.',
+      ['It was plan B.', 'The dog woke.'],
+    ],
     ['full-width periods', '晴れた．外へ出た．', ['晴れた．', '外へ出た．']],
     ['half-width stops', 'ｱｲ｡ｳｴ､ｵ', ['ｱｲ｡', 'ｳｴ､', 'ｵ']],
     ['nested closing brackets', '「『はい。』」と言う。', ['「『はい。』」', 'と言う。']],
