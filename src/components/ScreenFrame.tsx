@@ -24,7 +24,12 @@ export function ScreenFrame({ bottomColor = 'page', children }: ScreenFrameProps
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (
-    <Fill role="main" aria-hidden={useIsCovered()} style={{ backgroundColor: palette.page }}>
+    <Fill
+      role="main"
+      collapsable={false}
+      aria-hidden={useIsCovered()}
+      style={{ backgroundColor: palette.page }}
+    >
       <KeyboardAvoidingView behavior="padding" style={useStyles(createStyles).fill}>
         <View style={{ height: insets.top, backgroundColor: palette.header }} />
         <Fill style={{ paddingLeft: insets.left, paddingRight: insets.right }}>{children}</Fill>

@@ -1,5 +1,5 @@
 import { createTimeSlicer, FOREGROUND_SLICE_MS } from '../lib/async';
-import { throwIfCancelled } from '../lib/errors';
+import { CancellationError, throwIfCancelled } from '../lib/errors';
 
 export interface Progress {
   /** `encoding` counts phrases; the other steps count files or bytes. */
@@ -24,4 +24,11 @@ export function createCheckpoint(
     await yieldIfDue();
     throwIfCancelled(signal);
   };
+}
+
+export function rejectOnCancel(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => {
+    throwIfCancelled(signal);
+    signal.addEventListener('abort', () => reject(new CancellationError()));
+  });
 }

@@ -110,6 +110,14 @@ describe('building', () => {
     expect(listFiles(app)).toEqual(filesBefore);
   });
 
+  it('can be cancelled while the background is busy with a long clip', async () => {
+    await recordPhrase(app, project, 2, 900);
+    app.mp3Cache.getMp3(project.getGoodClip(2), () => new Promise(() => {}));
+    await expect(buildBook(app, project, cancelAtFirstProgress())).rejects.toThrow(
+      CancellationError,
+    );
+  });
+
   it('names the phrase whose master is damaged', async () => {
     await recordPhrase(app, project, 2, 900);
     await files.writeFile(project.getGoodClip(2).filePath, 'not audio');

@@ -11,7 +11,7 @@ import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
 import { UiText } from '../UiText';
 
-const COLORS = {
+const COLOR_VARIANTS = {
   danger: { fill: 'danger', text: 'onDanger' },
   primary: { fill: 'primary', text: 'onPrimary' },
   tint: { fill: 'tint', text: 'onTint' },
@@ -32,7 +32,7 @@ interface TransportButtonProps {
   readonly spokenLabel?: string;
   readonly testID: string;
   readonly icon: IconName;
-  readonly color: keyof typeof COLORS;
+  readonly color: keyof typeof COLOR_VARIANTS;
   /** A `main` or `reader` button takes the focus when it appears. */
   readonly size: keyof typeof SIZES;
   readonly disabled?: boolean;
@@ -53,7 +53,7 @@ export function TransportButton({
   const palette = usePalette();
   const ref = useInitialFocus(size !== 'side');
   const press = usePressTime(onPress, disabled);
-  const { fill, text } = COLORS[color];
+  const { fill, text } = COLOR_VARIANTS[color];
 
   return (
     <GestureDetector gesture={press.gesture}>

@@ -4,7 +4,7 @@ import { CodedError } from '../../lib/errors';
 import { sumBy } from '../../lib/math';
 import { truncateText } from '../../lib/text/truncateText';
 import type { AppServices } from '../appServices';
-import { createCheckpoint, type TaskControl } from '../progress';
+import { createCheckpoint, rejectOnCancel, type TaskControl } from '../progress';
 import { isMediaFileMissing } from '../projects/mediaFiles';
 import type { ProjectSnapshot } from '../projects/types';
 
@@ -25,7 +25,7 @@ export async function prepareBook(
 
   const checkpoint = createCheckpoint(signal);
   let completed = 0;
-  const audio = await mapInBatches(clips, FILE_BATCH_SIZE, async (clip) => {
+  const encoding = mapInBatches(clips, FILE_BATCH_SIZE, async (clip) => {
     try {
       const mp3 = await mp3Cache.getMp3(clip, checkpoint);
       onProgress({ step: 'encoding', completed: ++completed, total: clips.length });
@@ -39,6 +39,8 @@ export async function prepareBook(
       );
     }
   });
+  // The background encoder may hold the cache for a long clip, which must not delay Cancel.
+  const audio = await Promise.race([encoding, rejectOnCancel(signal)]);
   const { publisher } = settings.state.getState();
   return {
     book: createBookModel(snapshot, { audio, publisher, builtAt: new Date() }),
