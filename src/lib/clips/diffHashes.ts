@@ -6,19 +6,19 @@
 export function diffHashes(
   oldHashes: readonly (string | undefined)[],
   newHashes: readonly string[],
-): Map<number, number> {
-  const newIndexByOld = new Map<number, number>();
-  const matchedNewIndices = new Set<number>();
+): (number | undefined)[] {
+  const newIndexByOld = new Array<number | undefined>(oldHashes.length).fill(undefined);
+  const isNewIndexMatched = newHashes.map(() => false);
 
   function linkIfEqual(oldIndex: number, newIndex: number): void {
-    const isFree = !newIndexByOld.has(oldIndex) && !matchedNewIndices.has(newIndex);
+    const isFree = newIndexByOld[oldIndex] === undefined && !isNewIndexMatched[newIndex];
     if (
       isFree &&
       oldHashes[oldIndex] !== undefined &&
       oldHashes[oldIndex] === newHashes[newIndex]
     ) {
-      newIndexByOld.set(oldIndex, newIndex);
-      matchedNewIndices.add(newIndex);
+      newIndexByOld[oldIndex] = newIndex;
+      isNewIndexMatched[newIndex] = true;
     }
   }
 
@@ -28,12 +28,12 @@ export function diffHashes(
     if (newIndex !== undefined) linkIfEqual(oldIndex, newIndex);
   }
   for (let oldIndex = 0; oldIndex < oldHashes.length; oldIndex++) {
-    const neighbor = oldIndex === 0 ? -1 : newIndexByOld.get(oldIndex - 1);
+    const neighbor = oldIndex === 0 ? -1 : newIndexByOld[oldIndex - 1];
     if (neighbor !== undefined) linkIfEqual(oldIndex, neighbor + 1);
   }
   for (let oldIndex = oldHashes.length - 1; oldIndex >= 0; oldIndex--) {
     const isLast = oldIndex === oldHashes.length - 1;
-    const neighbor = isLast ? newHashes.length : newIndexByOld.get(oldIndex + 1);
+    const neighbor = isLast ? newHashes.length : newIndexByOld[oldIndex + 1];
     if (neighbor !== undefined) linkIfEqual(oldIndex, neighbor - 1);
   }
   return newIndexByOld;

@@ -18,79 +18,85 @@ export interface TextChange {
  */
 export function matchClips(clips: readonly Clip[], change: TextChange): Clip[] {
   const newIndexByOld = diffHashes(change.oldHashes, change.newHashes);
+  const assignedIndices = new Array<number>(clips.length).fill(NO_PHRASE_INDEX);
   // A phrase can hold a good clip and an unaccepted silent one, so the two are assigned apart.
-  const assignments = new Map([
-    ...assignPhrases(
-      clips.filter((clip) => clip.warning !== 'silent'),
-      change,
-      newIndexByOld,
-    ),
-    ...assignPhrases(
-      clips.filter((clip) => clip.warning === 'silent'),
-      change,
-      newIndexByOld,
-    ),
-  ]);
-  const staleClips = clips.filter((clip) => !assignments.has(clip));
+  for (const isSilent of [false, true]) {
+    const slots = new PhraseSlots(change);
+    // Clips that were in use choose before stale ones, and the diff's choices come before any other.
+    for (const isStale of [false, true]) {
+      const isInGroup = (clip: Clip): boolean =>
+        clip.stale === isStale && (clip.warning === 'silent') === isSilent;
+      clips.forEach((clip, position) => {
+        if (isInGroup(clip))
+          assignedIndices[position] = slots.claimPhrase(clip, newIndexByOld[clip.phraseIndex]);
+      });
+      clips.forEach((clip, position) => {
+        if (isInGroup(clip) && assignedIndices[position] === NO_PHRASE_INDEX)
+          assignedIndices[position] = slots.claimAnyPhrase(clip);
+      });
+    }
+  }
+  const staleClips = clips.filter((_, position) => assignedIndices[position] === NO_PHRASE_INDEX);
   const replacements = findReplacementPhrases(staleClips, change, newIndexByOld);
 
-  return clips.map((clip) => {
-    const assignedIndex = assignments.get(clip);
-    const phraseIndex =
-      assignedIndex ??
-      newIndexByOld.get(clip.phraseIndex) ??
-      replacements.get(clip.phraseIndex) ??
-      NO_PHRASE_INDEX;
-    return { ...clip, phraseIndex, stale: assignedIndex === undefined };
+  return clips.map((clip, position) => {
+    const stale = assignedIndices[position] === NO_PHRASE_INDEX;
+    const staleIndex =
+      newIndexByOld[clip.phraseIndex] ?? replacements.get(clip.phraseIndex) ?? NO_PHRASE_INDEX;
+    return { ...clip, stale, phraseIndex: stale ? staleIndex : assignedIndices[position] };
   });
 }
 
-function assignPhrases(
-  clips: readonly Clip[],
-  { newHashes, newPhrases }: TextChange,
-  newIndexByOld: ReadonlyMap<number, number>,
-): Map<Clip, number> {
-  const assignments = new Map<Clip, number>();
-  const freeIndicesByHash = new Map(clips.map((clip) => [clip.phraseHash, new Set<number>()]));
-  newHashes.forEach((hash, index) => freeIndicesByHash.get(hash)?.add(index));
+/** Gives each new phrase to at most one clip. Claims return its index, or `NO_PHRASE_INDEX`. */
+class PhraseSlots {
+  private readonly isTaken: boolean[];
+  private freeIndicesByHash: Map<string, Set<number>> | null = null;
 
-  function tryAssign(clip: Clip, index: number | undefined): boolean {
-    const freeIndices = freeIndicesByHash.get(clip.phraseHash);
-    if (index === undefined || !freeIndices?.has(index)) return false;
-    if (!hasSameReadings(clip.readings, newPhrases[index])) return false;
-    freeIndices.delete(index);
-    assignments.set(clip, index);
-    return true;
+  constructor(private readonly change: TextChange) {
+    this.isTaken = change.newHashes.map(() => false);
   }
 
-  // Clips that were in use choose before stale ones.
-  for (const isStale of [false, true]) {
-    const unassignedClips: Clip[] = [];
-    for (const clip of clips.filter((candidate) => candidate.stale === isStale)) {
-      if (!tryAssign(clip, newIndexByOld.get(clip.phraseIndex))) unassignedClips.push(clip);
-    }
-    for (const clip of unassignedClips) {
-      for (const index of freeIndicesByHash.get(clip.phraseHash) ?? []) {
-        if (tryAssign(clip, index)) break;
-      }
-    }
+  claimPhrase(clip: Clip, index: number | undefined): number {
+    const { newHashes, newPhrases } = this.change;
+    const isFree =
+      index !== undefined && !this.isTaken[index] && newHashes[index] === clip.phraseHash;
+    if (!isFree || !hasSameReadings(clip.readings, newPhrases[index])) return NO_PHRASE_INDEX;
+    this.isTaken[index] = true;
+    this.freeIndicesByHash?.get(clip.phraseHash)?.delete(index);
+    return index;
   }
-  return assignments;
+
+  claimAnyPhrase(clip: Clip): number {
+    this.freeIndicesByHash ??= this.groupFreeIndices();
+    for (const index of this.freeIndicesByHash.get(clip.phraseHash) ?? []) {
+      if (this.claimPhrase(clip, index) === index) return index;
+    }
+    return NO_PHRASE_INDEX;
+  }
+
+  private groupFreeIndices(): Map<string, Set<number>> {
+    const groups = new Map<string, Set<number>>();
+    this.change.newHashes.forEach((hash, index) => {
+      if (!this.isTaken[index])
+        groups.set(hash, (groups.get(hash) ?? new Set<number>()).add(index));
+    });
+    return groups;
+  }
 }
 
 /** Maps the old index of each changed phrase to the most similar new phrase in the same diff gap. */
 function findReplacementPhrases(
   staleClips: readonly Clip[],
   { oldHashes, newPhrases }: TextChange,
-  newIndexByOld: ReadonlyMap<number, number>,
+  newIndexByOld: readonly (number | undefined)[],
 ): Map<number, number> {
   const excerpts = new Map(staleClips.map((clip) => [clip.phraseIndex, clip.phraseExcerpt]));
-  const unchangedIndices = new Set(newIndexByOld.values());
+  const unchangedIndices = new Set(newIndexByOld);
   const replacements = new Map<number, number>();
   let gapStart = 0;
 
   for (let oldIndex = 0; oldIndex < oldHashes.length; oldIndex++) {
-    const newIndex = newIndexByOld.get(oldIndex);
+    const newIndex = newIndexByOld[oldIndex];
     const excerpt = excerpts.get(oldIndex);
     if (newIndex !== undefined) gapStart = newIndex + 1;
     if (newIndex !== undefined || excerpt === undefined) continue;
