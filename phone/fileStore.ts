@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import { findEntry, getExistingFile, prepareTarget, toDocumentUri } from './documentFiles';
 import type { FileStore } from '../src/services/device/storage';
@@ -64,9 +65,9 @@ export const fileStore: FileStore = {
   },
 
   async listNames(path) {
-    // `list()` would create a native object for every entry.
-    const directory = new Directory(toDocumentUri(path));
-    return directory.exists ? (directory.info().files ?? []) : [];
+    // `Directory` lists only on the JavaScript thread, where it also inspects every entry.
+    const uri = toDocumentUri(path);
+    return new Directory(uri).exists ? readDirectoryAsync(uri) : [];
   },
 
   // iOS also counts the few bytes of each subdirectory's own entry.

@@ -4,6 +4,7 @@ import { disk, resetDisk } from './doubles/disk';
 import { openHandles } from './doubles/expoFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./doubles/expoFileSystem'));
+jest.mock('expo-file-system/legacy', () => jest.requireActual('./doubles/expoFileSystem'));
 
 beforeEach(resetDisk);
 

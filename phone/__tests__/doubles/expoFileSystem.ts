@@ -172,10 +172,6 @@ export class Directory extends Entry {
       });
   }
 
-  info() {
-    return { exists: true, uri: this.uri, files: this.list().map((entry) => entry.name) };
-  }
-
   createDirectory(name: string) {
     const directory = new Directory(this.uri + encodeURIComponent(name));
     createDiskDirectories(directory.path);
@@ -189,6 +185,11 @@ export class Directory extends Entry {
     writeDiskFile(file.path, '');
     return file;
   }
+}
+
+/** From `expo-file-system/legacy`. */
+export async function readDirectoryAsync(uri: string) {
+  return new Directory(uri).list().map((entry) => entry.name);
 }
 
 export const Paths = {
