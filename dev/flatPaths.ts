@@ -14,8 +14,10 @@ export function toDirectoryEntries(
   const entries = new Map<string, DirectoryEntry>();
   for (const filePath of filePaths) {
     if (!filePath.startsWith(prefix)) continue;
-    const [name, ...descendants] = filePath.slice(prefix.length).split('/');
-    entries.set(name, { name, isDirectory: descendants.length > 0 });
+    const nameEnd = filePath.indexOf('/', prefix.length);
+    const isDirectory = nameEnd >= 0;
+    const name = filePath.slice(prefix.length, isDirectory ? nameEnd : undefined);
+    entries.set(name, { name, isDirectory });
   }
   return [...entries.values()];
 }

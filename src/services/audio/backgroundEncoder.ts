@@ -1,10 +1,12 @@
 import { getClipMp3Path, type Mp3Cache } from './mp3Cache';
 import { createSerialQueue, ignoreError } from '../../lib/async';
+import { getFileName } from '../../lib/paths';
 import type { Clip } from '../../types/clip';
 import { createCheckpoint } from '../progress';
 import type { OpenProject } from '../projects/openProject';
 
-const BACKGROUND_SLICE_MS = 8;
+// A tap waits for the slice that is running. Without a JIT, this is one MP3 frame.
+const BACKGROUND_SLICE_MS = 3;
 // Lets the screen finish opening before a novel's directory is listed.
 const START_DELAY_MS = 1000;
 
@@ -13,18 +15,19 @@ export function startBackgroundEncoding(mp3Cache: Mp3Cache, project: OpenProject
   const controller = new AbortController();
   const enqueue = createSerialQueue();
   const yieldIfDue = createCheckpoint(controller.signal, BACKGROUND_SLICE_MS);
-  const visitedClips = new WeakSet<Clip>();
-  let cachedPaths: ReadonlySet<string> | null = null;
+  let visitedClips: readonly (Clip | undefined)[] = [];
+  let fileNames: ReadonlySet<string> | null = null;
   let isScheduled = false;
 
   async function encodeNewClips(): Promise<void> {
     isScheduled = false;
-    cachedPaths ??= await project.scanTakeFiles();
-    for (const clip of project.snapshot.getState().goodClips) {
-      if (!clip || visitedClips.has(clip)) continue;
-      visitedClips.add(clip);
-      if (cachedPaths.has(getClipMp3Path(clip))) continue;
+    fileNames ??= await project.scanTakeFiles();
+    const { goodClips } = project.snapshot.getState();
+    const changedClips = goodClips.filter((clip, index) => clip !== visitedClips[index]);
+    visitedClips = goodClips;
+    for (const clip of changedClips) {
       await yieldIfDue();
+      if (!clip || fileNames.has(getFileName(getClipMp3Path(clip)))) continue;
       // A clip that fails here is tried again by Create, which can tell the user why.
       await mp3Cache.getMp3(clip, yieldIfDue).catch(ignoreError);
     }

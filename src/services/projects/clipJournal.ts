@@ -13,6 +13,8 @@ const listHeaderSchema = z.object({
   /** Changes with a lower sequence number are already part of the list. */
   firstSequence: z.int().nonnegative(),
 });
+// Compiled, because the interpreted schema takes ten times as long over a novel's list.
+const listSchema = z.compile(z.array(clipSchema));
 const changeSchema = z.object({
   removedTakeIds: z.array(z.string()),
   savedClips: z.array(clipSchema),
@@ -36,7 +38,7 @@ export class ClipJournal {
     private readonly store: KeyValueStore,
     projectId: string,
   ) {
-    this.listTable = new RecordTable(store, listHeaderSchema, z.array(clipSchema));
+    this.listTable = new RecordTable(store, listHeaderSchema, listSchema);
     this.changeTable = new RecordTable(store, z.null(), changeSchema);
     this.listKey = getKey('clips', projectId);
     this.changeKeyPrefix = `${this.listKey}:change:`;

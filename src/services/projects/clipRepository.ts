@@ -1,4 +1,4 @@
-import { ClipJournal } from './clipJournal';
+import { ClipJournal, type ClipList } from './clipJournal';
 import type { PhraseHasher } from './phraseHasher';
 import {
   findUnreferencedPaths,
@@ -28,10 +28,17 @@ export class ClipRepository {
     this.journal = new ClipJournal(device.keyValueStore, projectId);
   }
 
-  /** Rebuilds a lost list, and finishes an interrupted edit. */
-  async loadClips(phrases: readonly Phrase[], textRevision: number): Promise<readonly Clip[]> {
+  readList(): Promise<ClipList | null> {
+    return this.journal.readList();
+  }
+
+  /** The clips of `list`, after rebuilding a lost list or finishing an interrupted edit. */
+  async restoreClips(
+    list: ClipList | null,
+    phrases: readonly Phrase[],
+    textRevision: number,
+  ): Promise<readonly Clip[]> {
     const { files } = this.device;
-    const list = await this.journal.readList();
     this.storedTextRevision = list?.textRevision ?? null;
     const clips = list?.clips ?? (await readSidecars(files, this.projectId));
 

@@ -19,6 +19,7 @@ import {
 import { isGoodClip } from '../../lib/clips/clipIndex';
 import { CodedError } from '../../lib/errors';
 import { sumBy } from '../../lib/math';
+import { getClipsDirectory, getFileName } from '../../lib/paths';
 import { hasSameText, toProjectContent } from '../../lib/project/draft';
 import { arrangeMedia } from '../../lib/project/media';
 import { createStore, type ReadonlyStore, type Store } from '../../lib/store';
@@ -57,16 +58,18 @@ export class OpenProject {
 
   static async loadProject(context: ProjectContext, projectId: string): Promise<OpenProject> {
     const { device, records, settings } = context;
-    const [project, storedMedia] = await Promise.all([
-      records.readProject(projectId),
-      records.readMedia(projectId),
-    ]);
-    if (!project) throw new CodedError('project_missing');
-
-    const text = parseBookText(project);
     const hasher = new PhraseHasher(device.crypto);
     const clipRepository = new ClipRepository(device, projectId, hasher);
-    const clips = await clipRepository.loadClips(text.phrases, project.textRevision);
+    // Concurrent, so that the text is parsed while storage reads the much larger clip list.
+    const [{ project, text }, storedMedia, clipList] = await Promise.all([
+      records.readProject(projectId).then((storedProject) => {
+        if (!storedProject) throw new CodedError('project_missing');
+        return { project: storedProject, text: parseBookText(storedProject) };
+      }),
+      records.readMedia(projectId),
+      clipRepository.readList(),
+    ]);
+    const clips = await clipRepository.restoreClips(clipList, text.phrases, project.textRevision);
     const media = arrangeMedia(storedMedia, text.paragraphCount);
     const snapshot = await deriveSnapshot(device, settings.getState(), {
       project,
@@ -189,16 +192,16 @@ export class OpenProject {
   }
 
   /**
-   * Lists the takes' files, and turns each clip whose master is not among them into a missing
-   * phrase. Loading does not wait for this, since a novel has 15,000 files.
+   * Returns the names of the takes' files, and turns each clip whose master is not among them into
+   * a missing phrase. Loading does not wait for this, since a novel has 15,000 files.
    */
   scanTakeFiles(): Promise<ReadonlySet<string>> {
     return this.enqueue(async () => {
-      const paths = new Set(await listTakeDirectory(this.context.device.files, this.id));
+      const names = new Set(await this.context.device.files.listNames(getClipsDirectory(this.id)));
       const snapshot = this.store.getState();
-      const clips = snapshot.clips.filter((clip) => paths.has(clip.filePath));
+      const clips = snapshot.clips.filter((clip) => names.has(getFileName(clip.filePath)));
       if (clips.length < snapshot.clips.length) await this.publishSnapshot({ ...snapshot, clips });
-      return paths;
+      return names;
     });
   }
 
