@@ -23,13 +23,12 @@ export function ProgressBar({
   thickness = 4,
 }: ProgressProps): ReactElement {
   const palette = usePalette();
+  // A transform and not a width, so that the level meter causes no layout ten times a second.
+  const transform = [{ translateX: `${(fraction - 1) * 100}%` as const }];
   return (
-    <View style={[styles.bar, { backgroundColor: palette[trackColor] }]}>
+    <View style={[styles.track, { backgroundColor: palette[trackColor] }]}>
       <View
-        style={[
-          styles.bar,
-          { width: `${fraction * 100}%`, height: thickness, backgroundColor: palette[color] },
-        ]}
+        style={[styles.bar, { height: thickness, backgroundColor: palette[color], transform }]}
       />
     </View>
   );
@@ -68,6 +67,7 @@ export function ProgressRing({
 }
 
 const styles = StyleSheet.create({
+  track: { borderRadius: RADIUS.pill, overflow: 'hidden' },
   bar: { borderRadius: RADIUS.pill },
   ring: { alignItems: 'center', justifyContent: 'center' },
   fromTop: { transform: [{ rotate: '-90deg' }] },

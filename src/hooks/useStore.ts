@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import type { ReadonlyStore } from '../lib/store';
 
@@ -12,4 +12,22 @@ export function useStoreValue<State, Value>(
   select: (state: State) => Value,
 ): Value {
   return useSyncExternalStore(store.subscribe, () => select(store.getState()));
+}
+
+/** Follows `store` a frame late, so that its other subscribers are painted first. */
+export function useDeferredStore<State>(store: ReadonlyStore<State>): State {
+  const [state, setState] = useState(store.getState);
+  useEffect(() => {
+    let frame = 0;
+    function scheduleUpdate(): void {
+      cancelAnimationFrame(frame);
+      frame = requestAnimationFrame(() => setState(store.getState()));
+    }
+    const unsubscribe = store.subscribe(scheduleUpdate);
+    return () => {
+      unsubscribe();
+      cancelAnimationFrame(frame);
+    };
+  }, [store]);
+  return state;
 }

@@ -5,6 +5,8 @@ import { FlatList } from 'react-native';
 import { renderPageBlock } from './PageBlockView';
 import type { PageBlock, PageLayout } from '../../lib/typeset/pageLayout';
 
+const DRAW_DISTANCE = 250;
+
 export interface BlockListHandle {
   scrollToBlock(index: number, animated: boolean): void;
 }
@@ -56,6 +58,9 @@ export function RowList({
       keyExtractor={getBlockKey}
       getItemType={getBlockType}
       initialScrollIndex={initialIndex || undefined}
+      drawDistance={DRAW_DISTANCE}
+      // The default is two rows per pass, with a synchronous layout after each pass.
+      overrideProps={{ initialDrawBatchSize: countVisibleLines(layout) }}
       tabIndex={tabIndex}
       onScroll={({ nativeEvent }) =>
         onScroll(
@@ -99,7 +104,7 @@ export function ColumnList({
         length: blocks[index].blockSize * em,
       })}
       initialScrollIndex={pendingIndex}
-      initialNumToRender={Math.ceil(layout.viewportBlockSize / layout.metrics.pitch)}
+      initialNumToRender={countVisibleLines(layout)}
       maxToRenderPerBatch={4}
       windowSize={3}
       // Clipping ignores transforms, so it would hide the wrong columns of an inverted list.
@@ -112,6 +117,10 @@ export function ColumnList({
       }}
     />
   );
+}
+
+function countVisibleLines({ viewportBlockSize, metrics }: PageLayout): number {
+  return Math.ceil(viewportBlockSize / metrics.pitch);
 }
 
 function getBlockKey(_block: PageBlock, index: number): string {

@@ -1,10 +1,10 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { GlyphRunText } from './GlyphRunText';
 import { toBoxStyle } from './pageAxes';
 import { PAGE_MARGIN, usePage, type Page } from './PageContext';
 import { PhraseMarker } from './PhraseMarker';
+import { PieceGlyphs } from './PieceGlyphs';
 import { MAX_LISTED_PHRASE_LENGTH } from '../../config/limits';
 import { useStoreValue } from '../../hooks/useStore';
 import { truncateText } from '../../lib/text/truncateText';
@@ -15,6 +15,12 @@ import { joinLabel, Touchable } from '../Touchable';
 const HIGHLIGHT_PADDING = 0.12;
 const HIGHLIGHT_RADIUS = 0.18;
 
+const HIGHLIGHT_COLORS = {
+  active: { edge: 'highlightEdge', fill: 'highlight' },
+  selected: { edge: 'primary', fill: 'tint' },
+  none: { edge: 'transparent', fill: 'transparent' },
+} as const;
+
 interface PieceProps {
   readonly piece: LinePiece;
 }
@@ -24,7 +30,12 @@ export function UnspokenPiece({ piece }: PieceProps): ReactElement {
   const page = usePage();
   return (
     <View style={positionPiece(page, piece)}>
-      <Glyphs piece={piece} color={page.foregroundPalette.text} />
+      <PieceGlyphs
+        piece={piece}
+        layout={page.layout}
+        em={page.em}
+        color={page.foregroundPalette.text}
+      />
     </View>
   );
 }
@@ -85,24 +96,33 @@ function HighlightedGlyphs({ piece }: PieceProps): ReactElement {
     cursor?.phraseIndex === phraseIndex ? cursor.kind : null,
   );
   const isPressed = useStoreValue(page.pressedPhraseIndex, (index) => index === phraseIndex);
+  const kind = cursorKind ?? (isPressed ? 'selected' : 'none');
+  // During a reading every highlight stays mounted, so that a tap changes colours and no layout.
+  const hasHighlight = kind !== 'none' || !page.isInteractive;
   return (
     <>
-      {(cursorKind || isPressed) && <Highlight piece={piece} isActive={cursorKind === 'active'} />}
-      <Glyphs
+      {hasHighlight && <Highlight piece={piece} kind={kind} />}
+      <PieceGlyphs
         piece={piece}
-        color={page.foregroundPalette[cursorKind === 'active' ? 'highlightText' : 'text']}
+        layout={page.layout}
+        em={page.em}
+        color={page.foregroundPalette[kind === 'active' ? 'highlightText' : 'text']}
       />
     </>
   );
 }
 
-function Highlight({ piece, isActive }: PieceProps & { readonly isActive: boolean }): ReactElement {
+function Highlight({
+  piece,
+  kind,
+}: PieceProps & { readonly kind: keyof typeof HIGHLIGHT_COLORS }): ReactElement {
   const { axes, em, layout, foregroundPalette } = usePage();
   const { rubyStart, baseStart, rubySize } = layout.metrics;
   const blockOffset = Math.max(
     0,
-    (rubySize > 0 && layout.text.rubyGroups.size > 0 ? rubyStart : baseStart - HIGHLIGHT_PADDING) -
-      HIGHLIGHT_PADDING,
+    (rubySize > 0 && layout.text.rubyGroups.length > 0
+      ? rubyStart
+      : baseStart - HIGHLIGHT_PADDING) - HIGHLIGHT_PADDING,
   );
   const box = {
     inlineOffset: -HIGHLIGHT_PADDING / 2,
@@ -112,35 +132,19 @@ function Highlight({ piece, isActive }: PieceProps & { readonly isActive: boolea
   };
   return (
     <View
-      testID={isActive ? `recording-highlight-${piece.phraseIndex}` : undefined}
+      testID={kind === 'active' ? `recording-highlight-${piece.phraseIndex}` : undefined}
       style={[
         toBoxStyle(axes, em, box),
         styles.highlight,
         {
           borderRadius: HIGHLIGHT_RADIUS * em,
-          borderColor: foregroundPalette[isActive ? 'highlightEdge' : 'primary'],
-          backgroundColor: foregroundPalette[isActive ? 'highlight' : 'tint'],
+          borderColor: foregroundPalette[HIGHLIGHT_COLORS[kind].edge],
+          backgroundColor: foregroundPalette[HIGHLIGHT_COLORS[kind].fill],
         },
       ]}
     />
   );
 }
-
-const Glyphs = memo(function Glyphs({
-  piece,
-  color,
-}: PieceProps & { readonly color: string }): ReactElement {
-  return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.glyphs]}>
-      {piece.runs.map(
-        (run, index) =>
-          !run.glyphs[0].isSpace && (
-            <GlyphRunText key={index} run={run} color={color} isBold={piece.phraseIndex === 0} />
-          ),
-      )}
-    </View>
-  );
-});
 
 function positionPiece(
   { axes, em, layout }: Page,
@@ -158,5 +162,4 @@ const styles = StyleSheet.create({
   // A phrase is as large as its text, and keeps its contrast while pressed or disabled.
   phrase: { minWidth: 0, minHeight: 0, opacity: 1, borderRadius: 4, outlineOffset: -1 },
   highlight: { borderWidth: 1 },
-  glyphs: { pointerEvents: 'none' },
 });

@@ -16,7 +16,7 @@ import { PAPERS } from '../../config/colors';
 import { SPACE } from '../../config/spacing';
 import { usePalette } from '../../context/AppearanceContext';
 import { usePhrasePress, type PhraseHandlers } from '../../hooks/usePhrasePress';
-import { useStore } from '../../hooks/useStore';
+import { useStoreValue } from '../../hooks/useStore';
 import { getBookLanguage } from '../../lib/text/language';
 import { ReadingPosition } from '../../lib/typeset/autoScroll';
 import { getLineMetrics } from '../../lib/typeset/lineMetrics';
@@ -43,8 +43,16 @@ export function ReadingPage({
   const labels = useMemo(() => t('phrase', { returnObjects: true }), [t]);
   const palette = usePalette();
   const phrasePress = usePhrasePress(handlers);
-  const { project, text, media } = useStore(snapshot);
-  const { direction, title, body, language } = project;
+  const text = useStoreValue(snapshot, (state) => state.text);
+  const media = useStoreValue(snapshot, (state) => state.media);
+  const direction = useStoreValue(snapshot, ({ project }) => project.direction);
+  const title = useStoreValue(snapshot, ({ project }) => project.title);
+  const body = useStoreValue(snapshot, ({ project }) => project.body);
+  const language = useStoreValue(snapshot, ({ project }) => project.language);
+  const revision = useStoreValue(
+    snapshot,
+    ({ project }) => `${project.updatedAt},${project.textRevision}`,
+  );
   const { lineSpacing, letterSpacing, rubyDisplay, paperColor, focusView } = display.comfort;
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
   const [position] = useState(() => new ReadingPosition());
@@ -75,8 +83,7 @@ export function ReadingPage({
     viewportBlockSize,
   ]);
   const layoutKey = [
-    project.updatedAt,
-    project.textRevision,
+    revision,
     lineSpacing,
     letterSpacing,
     rubyDisplay,

@@ -8,23 +8,23 @@ import type { ControllerProps } from '../../hooks/useRecordingController';
 import { ignoreError } from '../../lib/async';
 import { Banner } from '../Banner';
 
-/** Explains Record until it is first pressed. It floats over the page, so its leaving moves no text. */
+/** Explains Record until the first recording ends. It floats, so that hiding it moves no text. */
 export function RecordingIntro({
   controller: { mode, activity, canRecord },
   floats,
 }: ControllerProps & { readonly floats: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { settings } = useServices();
-  const isDue = !useSettings().hasSeenRecordingIntro && mode === 'authoring' && canRecord;
+  const { hasSeenRecordingIntro } = useSettings();
+  const isDue = !hasSeenRecordingIntro && mode === 'authoring' && canRecord;
   const dismissIntro = useCallback(
     () => void settings.updateSettings({ hasSeenRecordingIntro: true }).catch(ignoreError),
     [settings],
   );
 
   useEffect(() => {
-    if (activity === 'finishing' && !settings.state.getState().hasSeenRecordingIntro)
-      dismissIntro();
-  }, [activity, settings, dismissIntro]);
+    if (activity === 'finishing' && !hasSeenRecordingIntro) dismissIntro();
+  }, [activity, hasSeenRecordingIntro, dismissIntro]);
 
   if (!isDue || (floats && activity !== 'idle')) return null;
   return (

@@ -29,9 +29,12 @@ export function ReviewSheet({
   );
 
   function goToPhrase(phraseIndex: number): void {
-    transport.selectPhrase(phraseIndex);
-    if (phraseStatuses[phraseIndex] === 'missing') closeSheet();
-    else openSheet({ name: 'phrase', phraseIndex });
+    if (phraseStatuses[phraseIndex] === 'missing') {
+      transport.selectPhrase(phraseIndex);
+      closeSheet();
+    } else {
+      openSheet({ name: 'phrase', phraseIndex });
+    }
   }
 
   return (

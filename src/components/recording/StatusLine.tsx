@@ -1,11 +1,11 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { TONE_TOKENS, type Tone } from '../../config/colors';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from '../../config/spacing';
 import { usePalette } from '../../context/AppearanceContext';
-import { useStore } from '../../hooks/useStore';
+import { useDeferredStore, useStore } from '../../hooks/useStore';
 import type { ControllerProps } from '../../hooks/useRecordingController';
 import { truncateText } from '../../lib/text/truncateText';
 import { Badge } from '../Badge';
@@ -50,18 +50,18 @@ function LiveStatus({ controller }: ControllerProps): ReactElement {
       ) : (
         <Badge tone="error" icon="radio-button-on" label={t('recording.live')} />
       )}
-      {activity === 'recording' && <LevelMeter controller={controller} />}
+      {activity === 'recording' && (
+        <Fill aria-hidden testID="recording-level">
+          <LevelMeter controller={controller} />
+        </Fill>
+      )}
     </Row>
   );
 }
 
 function LevelMeter({ controller }: ControllerProps): ReactElement {
   const level = useStore(controller.transport.level);
-  return (
-    <Fill aria-hidden testID="recording-level">
-      <ProgressBar fraction={level} color={level < 1 ? 'done' : 'danger'} thickness={10} />
-    </Fill>
-  );
+  return <ProgressBar fraction={level} color={level < 1 ? 'done' : 'danger'} thickness={10} />;
 }
 
 function IdleStatus({ controller }: ControllerProps): ReactElement {
@@ -126,12 +126,11 @@ function StatusButton({ tone, ...control }: ControlProps & { readonly tone: Tone
 function PhraseCounter({
   controller: { transport, project, mode },
 }: ControllerProps): ReactElement {
-  const cursor = useStore(transport.cursor);
+  const cursor = useDeferredStore(transport.cursor);
   const { recordedCount, phraseCount } = useStore(project.snapshot).project;
   const idleCount = mode === 'authoring' ? recordedCount : 0;
   const count = cursor?.kind === 'active' ? cursor.phraseIndex + 1 : idleCount;
-  // Deferred, so that a tap draws its highlight first.
-  return <CountChip count={useDeferredValue(count)} phraseCount={phraseCount} />;
+  return <CountChip count={count} phraseCount={phraseCount} />;
 }
 
 const CountChip = memo(function CountChip({

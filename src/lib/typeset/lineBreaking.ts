@@ -1,4 +1,4 @@
-import type { CellRange, ShapedText } from './shapeText';
+import { findRubyGroup, type CellRange, type ShapedText } from './shapeText';
 
 // After JLReq, section 3.1: https://www.w3.org/TR/jlreq/#characters_not_starting_a_line
 const CANNOT_START_LINE =
@@ -70,17 +70,19 @@ function rankBreakBefore(text: ShapedText, cell: number): BreakRank {
     return BreakRank.Prohibited;
   }
   if (isInsideUnit(text, cell)) return BreakRank.InsideUnit;
+  if (!text.isWordSpaced) return BreakRank.Allowed;
   const isWordBoundary =
     before.isSpace || PUNCTUATION.test(before.text) || CANNOT_END_LINE.test(after.text);
   return isWordBoundary ? BreakRank.Preferred : BreakRank.Allowed;
 }
 
 /** A ruby group, a number, a Latin word, `……` and `――` each stay whole. */
-function isInsideUnit({ glyphs, rubyGroups }: ShapedText, cell: number): boolean {
+function isInsideUnit(text: ShapedText, cell: number): boolean {
+  const { glyphs } = text;
   const secondBefore = glyphs[cell - 2]?.text ?? '';
   const before = glyphs[cell - 1].text;
   const after = glyphs[cell].text;
-  if ((rubyGroups.get(cell)?.start ?? cell) < cell) return true;
+  if ((findRubyGroup(text, cell)?.start ?? cell) < cell) return true;
   if (before === after && INSEPARABLE_WHEN_DOUBLED.test(before)) return true;
   if (DIGIT_SEPARATOR.test(before)) return DIGIT.test(secondBefore) && DIGIT.test(after);
   const followsHyphen = before === '-' && WORD_CHARACTER.test(secondBefore) && LETTER.test(after);

@@ -1,9 +1,10 @@
 import type { Glyph } from './glyphs';
 import type { PageLayout } from './pageLayout';
-import type { CellRange, RubyGroup } from './shapeText';
+import { findRubyGroup, type CellRange, type RubyGroup } from './shapeText';
+import type { Direction } from '../../types/project';
 import { findFirstIndex, sumBy } from '../math';
 
-/** Glyphs of one font and vertical form that are drawn as one text view. Lengths are in ems. */
+/** Glyphs that are drawn as one text view. Lengths are in ems. */
 export interface GlyphRun {
   readonly layer: 'base' | 'ruby';
   readonly glyphs: Glyph[];
@@ -58,7 +59,7 @@ function layOutRuns(layout: PageLayout, piece: CellRange): GlyphRun[] {
   let inlineOffset = 0;
   for (let cell = piece.start; cell < piece.end; cell++) {
     const glyph = layout.text.glyphs[cell];
-    const group = layout.metrics.rubySize > 0 ? layout.text.rubyGroups.get(cell) : undefined;
+    const group = layout.metrics.rubySize > 0 ? findRubyGroup(layout.text, cell) : undefined;
     if (group && cell === Math.max(group.start, piece.start)) {
       rubyRuns.push(
         ...layOutRuby(
@@ -69,7 +70,7 @@ function layOutRuns(layout: PageLayout, piece: CellRange): GlyphRun[] {
         ),
       );
     }
-    appendGlyph(baseRuns, glyph, {
+    appendGlyph(baseRuns, glyph, layout.direction, {
       layer: 'base',
       size: 1,
       spacing: layout.advances[cell] - glyph.advance,
@@ -87,9 +88,10 @@ function layOutRuby(
   base: CellRange,
   baseOffset: number,
 ): GlyphRun[] {
+  const { glyphs } = group.reading;
   const toReadingIndex = (cell: number): number =>
-    Math.round(((cell - group.start) * group.reading.length) / (group.end - group.start));
-  const reading = group.reading.slice(toReadingIndex(base.start), toReadingIndex(base.end));
+    Math.round(((cell - group.start) * glyphs.length) / (group.end - group.start));
+  const reading = glyphs.slice(toReadingIndex(base.start), toReadingIndex(base.end));
   const baseLength = measureCells(layout, base.start, base.end);
   const readingAdvance = sumBy(reading, (glyph) => glyph.advance);
   const size = Math.min(layout.metrics.rubySize, baseLength / readingAdvance);
@@ -100,7 +102,7 @@ function layOutRuby(
   const runs: GlyphRun[] = [];
   let inlineOffset = baseOffset + (isSpread ? 0 : freeLength / 2);
   for (const glyph of reading) {
-    appendGlyph(runs, glyph, { layer: 'ruby', size, spacing, inlineOffset });
+    appendGlyph(runs, glyph, layout.direction, { layer: 'ruby', size, spacing, inlineOffset });
     inlineOffset += glyph.advance * size + spacing;
   }
   return runs;
@@ -113,11 +115,13 @@ function layOutRuby(
 function appendGlyph(
   runs: GlyphRun[],
   glyph: Glyph,
+  direction: Direction,
   placement: Omit<GlyphRun, 'glyphs' | 'inlineSize'>,
 ): void {
   const inlineSize = glyph.advance * placement.size + placement.spacing;
   const run = runs.at(-1);
-  if (run && run.spacing === 0 && placement.spacing === 0 && canShareRun(run.glyphs[0], glyph)) {
+  const isUnspaced = run?.spacing === 0 && placement.spacing === 0;
+  if (isUnspaced && canShareRun(run.glyphs[0], glyph, direction)) {
     run.glyphs.push(glyph);
     run.inlineSize += inlineSize;
   } else {
@@ -125,14 +129,14 @@ function appendGlyph(
   }
 }
 
-function canShareRun(first: Glyph, glyph: Glyph): boolean {
+function canShareRun(first: Glyph, glyph: Glyph, direction: Direction): boolean {
   if (first.font !== glyph.font || first.isSpace || glyph.isSpace) return false;
   if (glyph.font === 'latin') return true;
-  return (
-    glyph.font === 'japanese' &&
-    first.verticalForm === 'upright' &&
-    glyph.verticalForm === 'upright'
-  );
+  if (glyph.font === 'fallback') return false;
+  // The Japanese font has no kerning or proportional forms, so full-width glyphs keep their pitch.
+  return direction === 'horizontal'
+    ? first.advance === 1 && glyph.advance === 1
+    : first.verticalForm === 'upright' && glyph.verticalForm === 'upright';
 }
 
 function measureCells({ advances }: PageLayout, start: number, end: number): number {

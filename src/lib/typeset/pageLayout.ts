@@ -2,7 +2,7 @@ import { breakParagraph } from './lineBreaking';
 import type { LineMetrics } from './lineMetrics';
 import type { CellRange, ShapedText } from './shapeText';
 import type { Direction, MediaItem } from '../../types/project';
-import { findFirstIndex, sumBy } from '../math';
+import { findFirstIndex } from '../math';
 
 // Lengths are in ems and along two axes, so that one layout serves both directions: `inline` runs
 // along a line, and `block` from one line to the next.
@@ -76,16 +76,15 @@ function computeAdvances(
   for (let cell = 0; cell < glyphs.length; cell++)
     advances[cell] = glyphs[cell].advance + letterSpacing;
 
-  rubyGroups.forEach(({ start, end, reading }, groupCell) => {
-    if (groupCell !== start) return;
-    let excessLength = sumBy(reading, (glyph) => glyph.advance) * rubySize;
+  for (const { start, end, reading } of rubyGroups) {
+    let excessLength = reading.advance * rubySize;
     for (let cell = start; cell < end; cell++) excessLength -= advances[cell];
-    if (excessLength <= 0) return;
+    if (excessLength <= 0) continue;
     // A glyph is centred in its cell, so equal shares make the end gaps half the inner ones.
     for (let cell = start; cell < end; cell++) {
       advances[cell] = Math.min(lineLength, advances[cell] + excessLength / (end - start));
     }
-  });
+  }
   return advances;
 }
 

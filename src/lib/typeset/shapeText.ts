@@ -1,6 +1,7 @@
 import { GlyphTable, type Glyph } from './glyphs';
 import type { Language } from '../../types/project';
 import type { BookText } from '../../types/text';
+import { findFirstIndex, sumBy } from '../math';
 import { isWordSpaced } from '../text/wordSpacing';
 
 /** A range of indices into `ShapedText.glyphs`; `end` is exclusive. */
@@ -9,8 +10,14 @@ export interface CellRange {
   readonly end: number;
 }
 
+interface ShapedReading {
+  readonly glyphs: readonly Glyph[];
+  /** In ems of the reading's own size. */
+  readonly advance: number;
+}
+
 export interface RubyGroup extends CellRange {
-  readonly reading: readonly Glyph[];
+  readonly reading: ShapedReading;
 }
 
 /** A book as one sequence of cells, one per grapheme. It does not depend on size or direction. */
@@ -20,8 +27,8 @@ export interface ShapedText {
   readonly paragraphs: readonly (CellRange & { readonly paragraphIndex: number | null })[];
   /** By phrase index. */
   readonly phrases: readonly CellRange[];
-  /** By the index of each cell that has ruby. */
-  readonly rubyGroups: ReadonlyMap<number, RubyGroup>;
+  /** In text order. */
+  readonly rubyGroups: readonly RubyGroup[];
   readonly isWordSpaced: boolean;
 }
 
@@ -30,7 +37,18 @@ export function shapeText(text: BookText, language: Language): ShapedText {
   const titleTable = new GlyphTable(language, true);
   const glyphs: Glyph[] = [];
   const phrases: CellRange[] = [];
-  const rubyGroups = new Map<number, RubyGroup>();
+  const rubyGroups: RubyGroup[] = [];
+  const readings = new Map<string, ShapedReading>();
+
+  function addReading(source: string): ShapedReading {
+    const readingGlyphs = bodyTable.appendGlyphs(source, []);
+    const reading = {
+      glyphs: readingGlyphs,
+      advance: sumBy(readingGlyphs, (glyph) => glyph.advance),
+    };
+    readings.set(source, reading);
+    return reading;
+  }
 
   const paragraphs = text.lines.map(({ paragraphIndex, segments }) => {
     const table = paragraphIndex === 0 ? titleTable : bodyTable;
@@ -41,12 +59,20 @@ export function shapeText(text: BookText, language: Language): ShapedText {
         const start = glyphs.length;
         const end = table.appendGlyphs(run.text, glyphs).length;
         if (run.reading === null) continue;
-        const group = { start, end, reading: bodyTable.appendGlyphs(run.reading, []) };
-        for (let cell = start; cell < end; cell++) rubyGroups.set(cell, group);
+        const reading = readings.get(run.reading) ?? addReading(run.reading);
+        rubyGroups.push({ start, end, reading });
       }
       if (segment.phraseIndex !== null) phrases.push({ start: segmentStart, end: glyphs.length });
     }
     return { start: paragraphStart, end: glyphs.length, paragraphIndex };
   });
   return { glyphs, paragraphs, phrases, rubyGroups, isWordSpaced: isWordSpaced(text) };
+}
+
+/** The ruby group that contains `cell`, if any. */
+export function findRubyGroup({ rubyGroups }: ShapedText, cell: number): RubyGroup | undefined {
+  const group = rubyGroups.at(
+    findFirstIndex(0, rubyGroups.length, (index) => rubyGroups[index].end > cell),
+  );
+  return group && group.start <= cell ? group : undefined;
 }

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextStyle } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 
-import { usePage, type Page } from './PageContext';
+import type { Page } from './PageContext';
 import { FONT_FAMILIES } from '../../config/typography';
 import type { VerticalForm } from '../../lib/typeset/glyphs';
-import type { GlyphRun } from '../../lib/typeset/linePieces';
+import type { GlyphRun, LinePiece } from '../../lib/typeset/linePieces';
 
 // Each text view is larger than its glyphs and centred on them, so it can neither wrap nor clip.
 const SPARE_WIDTH = 1;
@@ -14,31 +14,42 @@ const ROUNDING_GUARD = 0.001;
 
 /** Towards the top right, in ems, as measured from BIZ UDGothic's own vertical glyphs. */
 const CORNER_SHIFTS: Partial<Record<VerticalForm, number>> = { stop: 0.61, smallKana: 0.1 };
-const ROTATIONS: Partial<Record<VerticalForm, TextStyle['transform']>> = {
-  rotated: [{ rotate: '90deg' }],
-  mirrored: [{ rotate: '90deg' }, { scaleY: -1 }],
+const ROTATIONS: Partial<Record<VerticalForm, TextStyle>> = {
+  rotated: { transform: [{ rotate: '90deg' }] },
+  mirrored: { transform: [{ rotate: '90deg' }, { scaleY: -1 }] },
 };
 
-interface GlyphRunTextProps {
-  readonly run: GlyphRun;
+interface PieceGlyphsProps extends Pick<Page, 'layout' | 'em'> {
+  readonly piece: LinePiece;
   readonly color: string;
-  readonly isBold: boolean;
 }
 
-export function GlyphRunText({ run, color, isBold }: GlyphRunTextProps): ReactElement {
-  const page = usePage();
+/** Most of a page's views. They read no context, so that starting a reading does not render them. */
+export const PieceGlyphs = memo(function PieceGlyphs(props: PieceGlyphsProps): ReactElement {
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.glyphs]}>
+      {props.piece.runs.map((run, index) => !run.glyphs[0].isSpace && renderRun(props, run, index))}
+    </View>
+  );
+});
+
+function renderRun(props: PieceGlyphsProps, run: GlyphRun, key: number): ReactElement {
   const { font, verticalForm } = run.glyphs[0];
-  const form = page.layout.direction === 'vertical' ? verticalForm : null;
+  const form = props.layout.direction === 'vertical' ? verticalForm : null;
   const isStacked = form === 'upright' && run.glyphs.length > 1;
+  const isBold = props.piece.phraseIndex === 0 && run.layer === 'base';
   const fontFamily =
-    FONT_FAMILIES[font === 'latin' ? 'latin' : 'japanese'][
-      isBold && run.layer === 'base' ? 'bold' : 'regular'
-    ];
+    FONT_FAMILIES[font === 'latin' ? 'latin' : 'japanese'][isBold ? 'bold' : 'regular'];
   return (
     <Text
+      key={key}
       allowFontScaling={false}
       selectable={false}
-      style={[styles.run, { color, fontFamily }, positionRun(page, run, form, isStacked)]}
+      style={[
+        styles.run,
+        { color: props.color, fontFamily, ...positionRun(props, run, form, isStacked) },
+        form && ROTATIONS[form],
+      ]}
     >
       {run.glyphs.map((glyph) => glyph.text).join(isStacked ? '\n' : '')}
     </Text>
@@ -46,7 +57,7 @@ export function GlyphRunText({ run, color, isBold }: GlyphRunTextProps): ReactEl
 }
 
 function positionRun(
-  { layout: { metrics }, em }: Page,
+  { layout: { metrics }, em }: PieceGlyphsProps,
   run: GlyphRun,
   form: VerticalForm | null,
   isStacked: boolean,
@@ -69,10 +80,10 @@ function positionRun(
     width: width * em,
     fontSize: size * em - ROUNDING_GUARD,
     lineHeight: lineHeight * em - ROUNDING_GUARD,
-    transform: (form && ROTATIONS[form]) ?? [],
   };
 }
 
 const styles = StyleSheet.create({
+  glyphs: { pointerEvents: 'none' },
   run: { position: 'absolute', textAlign: 'center', includeFontPadding: false },
 });
