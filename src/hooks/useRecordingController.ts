@@ -67,8 +67,8 @@ export function useRecordingController(project: OpenProject): RecordingControlle
   const isEncoding = isFocused && mode === 'authoring';
 
   useEffect(
-    () => (isEncoding ? startBackgroundEncoding(mp3Cache, project) : undefined),
-    [mp3Cache, project, isEncoding],
+    () => (isEncoding ? startBackgroundEncoding(mp3Cache, project, transport) : undefined),
+    [mp3Cache, project, transport, isEncoding],
   );
   useEffect(() => () => transport.stopActivity(), [transport]);
 

@@ -10,6 +10,7 @@ import {
   getDaisyZip,
   measureBookFormats,
 } from '../../services/books/exportBook';
+import { Transport } from '../../services/recording/transport';
 import {
   createBook,
   createControl,
@@ -63,7 +64,11 @@ describe('building', () => {
 
   it('encodes nothing that the background has encoded', async () => {
     project = await createBook(app);
-    const stopEncoding = startBackgroundEncoding(app.mp3Cache, project);
+    const stopEncoding = startBackgroundEncoding(
+      app.mp3Cache,
+      project,
+      new Transport(app.device, project),
+    );
     await recordMissingPhrases(app, project);
     await waitUntil(() => listFiles(app, new RegExp(`^${project.id}.*mp3$`)).length === 3);
     stopEncoding();

@@ -4,14 +4,24 @@ import { getFileName } from '../../lib/paths';
 import type { Clip } from '../../types/clip';
 import { createCheckpoint } from '../progress';
 import type { OpenProject } from '../projects/openProject';
+import type { Transport } from '../recording/transport';
 
 // A tap waits for the slice that is running. Without a JIT, this is one MP3 frame.
 const BACKGROUND_SLICE_MS = 3;
 // Lets the screen finish opening before a novel's directory is listed.
 const START_DELAY_MS = 1000;
+// Lets the highlight be painted first.
+const TAP_DELAY_MS = 100;
 
-/** Encodes the project's good clips as they arrive, until the returned function is called. */
-export function startBackgroundEncoding(mp3Cache: Mp3Cache, project: OpenProject): () => void {
+/**
+ * Encodes the project's good clips as they arrive, until the returned function is called. During a
+ * recording a new take waits for the next tap, because that is when another tap is least likely.
+ */
+export function startBackgroundEncoding(
+  mp3Cache: Mp3Cache,
+  project: OpenProject,
+  { activity, cursor }: Transport,
+): () => void {
   const controller = new AbortController();
   const enqueue = createSerialQueue();
   const yieldIfDue = createCheckpoint(controller.signal, BACKGROUND_SLICE_MS);
@@ -39,11 +49,22 @@ export function startBackgroundEncoding(mp3Cache: Mp3Cache, project: OpenProject
     enqueue(encodeNewClips).catch(ignoreError);
   }
 
-  const timer = setTimeout(schedulePass, START_DELAY_MS);
-  const unsubscribe = project.snapshot.subscribe(schedulePass);
+  function schedulePassAfterTap(): void {
+    clearTimeout(timer);
+    timer = setTimeout(schedulePass, TAP_DELAY_MS);
+  }
+
+  let timer = setTimeout(schedulePass, START_DELAY_MS);
+  const subscriptions = [
+    project.snapshot.subscribe(() => {
+      if (activity.getState() !== 'recording') schedulePass();
+    }),
+    cursor.subscribe(schedulePassAfterTap),
+    activity.subscribe(schedulePassAfterTap),
+  ];
   return () => {
     clearTimeout(timer);
-    unsubscribe();
+    subscriptions.forEach((unsubscribe) => unsubscribe());
     controller.abort();
   };
 }
