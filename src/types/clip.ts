@@ -48,6 +48,9 @@ export const clipSchema = takeSchema.extend({
   previousTake: takeSchema.nullable(),
 });
 
+/** Compiled, because the interpreted schema takes ten times as long over a novel's clips. */
+export const clipListSchema = z.compile(z.array(clipSchema));
+
 export type TakeAudio = z.infer<typeof takeAudioSchema>;
 export type TakeWarning = NonNullable<TakeAudio['warning']>;
 export type RecordedReading = z.infer<typeof recordedReadingSchema>;

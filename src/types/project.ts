@@ -45,7 +45,8 @@ export const projectSchema = projectContentSchema.extend({
   recordedCount: z.int().nonnegative(),
 });
 
-export const projectSummarySchema = projectSchema.omit({ body: true });
+/** Compiled, because Home validates one for every book. */
+export const projectSummarySchema = z.compile(projectSchema.omit({ body: true }));
 
 const mediaPathSchema = z.string().regex(/^[\w-]+\/media\/[\w-]+\.\w+$/);
 

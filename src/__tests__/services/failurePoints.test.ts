@@ -12,6 +12,7 @@ import { importProjects } from '../../services/archives/importProjects';
 import { moveCut } from '../../services/audio/takeEditing';
 import { buildBook } from '../../services/books/buildBook';
 import { getDaisyZip } from '../../services/books/exportBook';
+import { COMPACTION_CHANGE_COUNT } from '../../services/projects/clipRepository';
 import {
   createBook,
   createControl,
@@ -36,7 +37,10 @@ const PITCHES_BY_TEXT = {
   'ゆき。': [400],
 };
 
-/** `built` has a finished book, `recorded` an outdated one and an undo take, `blank` no clips. */
+/**
+ * `built` has a finished book, `recorded` an outdated one and an undo take, `blank` no clips, and
+ * `changed` a clip list that its next take will compact.
+ */
 let ids;
 let seedDevice;
 let archive;
@@ -54,7 +58,12 @@ beforeAll(async () => {
   const recorded = await createRecordedBook(app);
   await buildBook(app, recorded, createControl());
   await recordPhrase(app, recorded, 1, 800);
+  const changed = await createRecordedBook(app);
+  const { clips } = changed.snapshot.getState();
+  for (let changeCount = clips.length; changeCount < COMPACTION_CHANGE_COUNT - 1; changeCount++)
+    await changed.acceptClip(clips[0].takeId);
   ids = {
+    changed: changed.id,
     built: built.id,
     recorded: recorded.id,
     blank: (await createBook(app, { title: 'しろ', body: 'ゆき。' })).id,
@@ -74,6 +83,7 @@ const SCENARIOS = {
   },
   recording: async (app, open) => recordMissingPhrases(app, await open(ids.blank)),
   retaking: async (app, open) => recordPhrase(app, await open(ids.recorded), 1, 900),
+  'compacting a clip list': async (app, open) => recordPhrase(app, await open(ids.changed), 1, 900),
   'undoing a retake': async (_app, open) => (await open(ids.recorded)).undoRetake(1),
   'moving a cut': async (app, open) =>
     moveCut(app.device, await open(ids.built), 0, msToSamples(900)),

@@ -1,6 +1,7 @@
 import { DEFAULT_SETTINGS } from '../../config/defaults';
 import { createEmptyDraft } from '../../lib/project/draft';
 import { ClipJournal } from '../../services/projects/clipJournal';
+import { COMPACTION_CHANGE_COUNT } from '../../services/projects/clipRepository';
 import { loadEditorSource } from '../../services/projects/draftEditing';
 import { pickMediaItem } from '../../services/projects/mediaFiles';
 import { eraseVideoMetadata } from '../../services/projects/videoMetadata';
@@ -172,7 +173,41 @@ describe('the limits of a phone', () => {
   });
 });
 
+describe('after a long recording', () => {
+  let project;
+  beforeEach(async () => {
+    project = await createRecordedBook(app, { body: 'あめ。'.repeat(COMPACTION_CHANGE_COUNT) });
+  });
+
+  it('leaves no change records for the next load to read', () => {
+    expect([...rows.keys()].filter((key) => key.includes(':change:'))).toEqual([]);
+  });
+
+  it('reopens with every take, including a later retake', async () => {
+    await recordPhrase(app, project, 1, 900);
+    const { clips } = (await reopenBook(project)).snapshot.getState();
+    expect(clips).toHaveLength(COMPACTION_CHANGE_COUNT + 1);
+    expect(clips).toEqual(project.snapshot.getState().clips);
+  });
+});
+
+describe('start-up', () => {
+  it('removes nothing from the directory of a book that was not being built', async () => {
+    await createRecordedBook(app);
+    const removePath = jest.spyOn(app.device.files, 'removePath');
+    await restartApp(app);
+    expect(removePath.mock.calls).toEqual([['tmp']]);
+  });
+});
+
 describe('damage', () => {
+  it('reports a clip with an invalid field when its book is opened', async () => {
+    const project = await createRecordedBook(app);
+    const key = `clips:${project.id}:change:1`;
+    rows.set(key, rows.get(key).replace('"phraseIndex":1', '"phraseIndex":"1"'));
+    await expect(reopenBook(project)).rejects.toThrow('data_damaged');
+  });
+
   it('shows a missing clip file as a missing phrase', async () => {
     const project = await createRecordedBook(app);
     await app.device.files.removePath(project.getGoodClip(1).filePath);

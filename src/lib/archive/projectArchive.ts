@@ -7,7 +7,7 @@ import {
   MAX_FIELD_LENGTH,
   MAX_MEDIA_COUNT,
 } from '../../config/limits';
-import { clipSchema } from '../../types/clip';
+import { clipListSchema } from '../../types/clip';
 import { mediaItemSchema, projectSchema } from '../../types/project';
 import { CodedError } from '../errors';
 import { sumBy } from '../math';
@@ -39,7 +39,7 @@ export const archivedProjectSchema = z.object({
     body: z.string().max(MAX_BODY_LENGTH),
   }),
   media: z.array(mediaItemSchema).max(MAX_MEDIA_COUNT),
-  clips: z.array(clipSchema),
+  clips: clipListSchema,
 });
 
 export function getProjectEntryDirectory(projectIndex: number): string {

@@ -20,6 +20,7 @@ import type { AppServices } from '../appServices';
 import type { FileStore } from '../device/storage';
 import type { TaskControl } from '../progress';
 import type { OpenProject } from '../projects/openProject';
+import { beginPartialBook, removePartialBook } from '../projects/partialBooks';
 import type { ProjectSnapshot, StorageDevice } from '../projects/types';
 import { assertFreeSpace, explainWriteError } from '../storage/freeSpace';
 
@@ -33,15 +34,14 @@ export async function buildBook(
   const partialDirectory = getPartialBookDirectory(project.id);
   try {
     await project.scanTakeFiles();
-    await files.removePath(partialDirectory);
+    await beginPartialBook(files, project.id);
     await writeBookDirectory(services, project.snapshot.getState(), partialDirectory, control);
     throwIfCancelled(control.signal);
     await replaceDirectory(services.device, partialDirectory, getBookDirectory(project.id));
   } catch (error) {
-    const explainedError = await explainWriteError(files, error, 'build_failed');
-    await files.removePath(partialDirectory).catch(ignoreError);
-    throw explainedError;
+    throw await explainWriteError(files, error, 'build_failed');
   } finally {
+    await removePartialBook(files, project.id).catch(ignoreError);
     await project.refreshStatus();
   }
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { ignoreError } from '../../lib/async';
 import { applyClipChanges, type ClipChange } from '../../lib/clips/clipChanges';
-import { clipSchema, type Clip } from '../../types/clip';
+import { clipListSchema, type Clip } from '../../types/clip';
 import type { KeyValueStore } from '../device/storage';
 import { getKey } from '../storage/keys';
 import { RecordTable, unwrapResult } from '../storage/recordTable';
@@ -13,11 +13,9 @@ const listHeaderSchema = z.object({
   /** Changes with a lower sequence number are already part of the list. */
   firstSequence: z.int().nonnegative(),
 });
-// Compiled, because the interpreted schema takes ten times as long over a novel's list.
-const listSchema = z.compile(z.array(clipSchema));
 const changeSchema = z.object({
   removedTakeIds: z.array(z.string()),
-  savedClips: z.array(clipSchema),
+  savedClips: clipListSchema,
 });
 
 export interface ClipList {
@@ -38,7 +36,7 @@ export class ClipJournal {
     private readonly store: KeyValueStore,
     projectId: string,
   ) {
-    this.listTable = new RecordTable(store, listHeaderSchema, listSchema);
+    this.listTable = new RecordTable(store, listHeaderSchema, clipListSchema);
     this.changeTable = new RecordTable(store, z.null(), changeSchema);
     this.listKey = getKey('clips', projectId);
     this.changeKeyPrefix = `${this.listKey}:change:`;

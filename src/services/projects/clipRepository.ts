@@ -13,7 +13,7 @@ import { applyClipChanges, type ClipChange } from '../../lib/clips/clipChanges';
 import type { Clip } from '../../types/clip';
 import type { Phrase } from '../../types/text';
 
-const COMPACTION_CHANGE_COUNT = 200;
+export const COMPACTION_CHANGE_COUNT = 50;
 
 /** Keeps one project's clip list, sidecars and audio files consistent with each other. */
 export class ClipRepository {
@@ -47,10 +47,14 @@ export class ClipRepository {
       await this.writeClips(matchedClips, textRevision).catch(ignoreError);
       return matchedClips;
     }
-    if (this.journal.changeCount >= COMPACTION_CHANGE_COUNT) {
-      await this.writeClips(clips, textRevision).catch(ignoreError);
-    }
+    await this.compactIfDue(clips, textRevision);
     return clips;
+  }
+
+  /** Merges the stored changes into the list once there are many. A failure leaves both valid. */
+  async compactIfDue(clips: readonly Clip[], textRevision: number): Promise<void> {
+    if (this.journal.changeCount >= COMPACTION_CHANGE_COUNT)
+      await this.writeClips(clips, textRevision).catch(ignoreError);
   }
 
   /** Safe to leave failed: the next change or load writes the list again. */

@@ -1,9 +1,10 @@
 import type { ProjectContext } from './openProject';
+import { removeAllPartialBooks } from './partialBooks';
 import { purgeProject } from './projectLifecycle';
 import { salvageFields } from './salvage';
-import { listTakeDirectory, removePaths } from './takeFiles';
+import { listTakeDirectory } from './takeFiles';
 import type { StorageDevice } from './types';
-import { getPartialBookDirectory, TEMP_DIRECTORY } from '../../lib/paths';
+import { TEMP_DIRECTORY } from '../../lib/paths';
 import type { ProjectSummary } from '../../types/project';
 import type { FileStore } from '../device/storage';
 import { listProjectIds } from '../storage/keys';
@@ -53,10 +54,10 @@ export async function scanLibrary({ device, records }: ProjectContext): Promise<
 
 /** Clears what an interrupted run left behind. It never touches a take or a finished book. */
 export async function sweepTemporaryData(device: StorageDevice): Promise<void> {
+  await removeAllPartialBooks(device.files);
   await device.files.removePath(TEMP_DIRECTORY);
   const keys = await device.keyValueStore.listKeys();
   for (const projectId of listProjectIds(keys, 'tombstone')) await purgeProject(device, projectId);
-  await removePaths(device.files, listProjectIds(keys, 'project').map(getPartialBookDirectory));
 }
 
 /** Directories that hold recordings although the index has no record of them. */

@@ -205,6 +205,14 @@ export class OpenProject {
     });
   }
 
+  /** Spares the next load from reading a long recording's takes one record at a time. */
+  compactClipList(): Promise<void> {
+    return this.enqueue(() => {
+      const { clips, project } = this.store.getState();
+      return this.clipRepository.compactIfDue(clips, project.textRevision);
+    });
+  }
+
   waitUntilIdle(): Promise<void> {
     return this.enqueue(() => Promise.resolve());
   }

@@ -75,6 +75,7 @@ export class Transport {
       await this.playbackReleased;
       await session.recordPhrases();
     });
+    await this.project.compactClipList();
   }
 
   /** Times a reading from the title on. Resolves with null if another reading is under way. */

@@ -12,10 +12,10 @@ import { parseBody } from '../../support/text';
 
 const TOLERANCE = 1e-5;
 
-function layOut(body, lineLength, { comfort = {}, media = [] } = {}) {
+function layOut(body, lineLength, { comfort = {}, media = [], direction = 'vertical' } = {}) {
   const metrics = getLineMetrics({ ...DEFAULT_COMFORT, ...comfort });
   return layOutPage(shapeText(parseBody(body), 'ja'), media, {
-    direction: 'vertical',
+    direction,
     metrics,
     lineLength,
     viewportBlockSize: 4 * metrics.pitch,
@@ -119,6 +119,17 @@ describe('line breaking', () => {
       }),
       { numRuns: 300 },
     );
+  });
+});
+
+describe('glyph runs', () => {
+  it.each([
+    ['horizontal', '「きょう。」', ['「きょう。」']],
+    ['horizontal', 'あｶいAB😀う', ['あ', 'ｶ', 'い', 'AB', '😀', 'う']],
+    ['vertical', '「きょうは。」', ['「', 'き', 'ょ', 'うは', '。', '」']],
+  ])('divides the %s line %s', (direction, body, expected) => {
+    const runs = listRuns(layOut(body, 20, { direction }), 'base')[1];
+    expect(runs.map((run) => run.text)).toEqual(expected);
   });
 });
 
