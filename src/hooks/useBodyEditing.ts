@@ -38,7 +38,8 @@ export function useBodyEditing(
   const { environment } = useServices().device;
   const runAction = useAction();
   const isCovered = useIsCovered();
-  const selectionRef = useRef<TextRange>({ start: draft.body.length, end: draft.body.length });
+  const getBody = (): string => draft.getState().body;
+  const selectionRef = useRef<TextRange>({ start: getBody().length, end: getBody().length });
   // Controlling the selection all the time would disturb IME composition, so it is set for one frame.
   const [forcedSelection, setForcedSelection] = useState<TextRange>();
   const takesFocusRef = useRef(false);
@@ -69,7 +70,7 @@ export function useBodyEditing(
   }
 
   const insertText = useStableCallback((text: string) =>
-    applyEdit(replaceRange(draft.body, selectionRef.current, text)),
+    applyEdit(replaceRange(getBody(), selectionRef.current, text)),
   );
 
   return {
@@ -100,12 +101,12 @@ export function useBodyEditing(
     ),
     rubyTarget,
     openRubySheet: useStableCallback(
-      () => void runAction(() => setRubyTarget(findRubyTarget(draft.body, selectionRef.current))),
+      () => void runAction(() => setRubyTarget(findRubyTarget(getBody(), selectionRef.current))),
     ),
     closeRubySheet: () => setRubyTarget(null),
     saveRuby: (reading, appliesToAll) => {
       if (rubyTarget)
-        void runAction(() => applyEdit(applyRuby(draft.body, rubyTarget, reading, appliesToAll)));
+        void runAction(() => applyEdit(applyRuby(getBody(), rubyTarget, reading, appliesToAll)));
       setRubyTarget(null);
     },
   };

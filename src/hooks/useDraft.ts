@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAction } from './useAction';
 import { useConfirmation } from './useConfirmation';
-import { useDebouncedValue } from './useDebouncedValue';
-import { useStore } from './useStore';
+import { useDebouncedStore, useStore, useStoreValue } from './useStore';
 import { useServices } from '../context/ServicesContext';
 import { ignoreError } from '../lib/async';
 import { findEmptyFields, isSameDraft } from '../lib/project/draft';
+import type { ReadonlyStore } from '../lib/store';
 import { DraftAutosaver, type EditorSource } from '../services/projects/draftEditing';
 import type { Draft } from '../types/project';
 import type { SplitOptions } from '../types/text';
@@ -16,7 +16,8 @@ import type { SplitOptions } from '../types/text';
 const TYPING_PAUSE_MS = 400;
 
 export interface DraftEditor {
-  readonly draft: Draft;
+  /** Each part of the Editor subscribes to the fields that it shows. */
+  readonly draft: ReadonlyStore<Draft>;
   /** The draft as of the last pause in typing. Work on the whole body reads this one. */
   readonly settledDraft: Draft;
   readonly updateDraft: (changes: Partial<Draft>) => void;
@@ -46,7 +47,11 @@ export function useDraft({ project, committedDraft, recoveredDraft }: EditorSour
   const [showsErrors, setShowsErrors] = useState(false);
   const isLeavingRef = useRef(false);
   const pendingWorkRef = useRef<Promise<unknown>>(undefined);
-  const draft = useStore(autosaver.draft);
+  const { draft } = autosaver;
+  const invalidFields = {
+    title: useStoreValue(draft, (state) => showsErrors && findEmptyFields(state).title),
+    body: useStoreValue(draft, (state) => showsErrors && findEmptyFields(state).body),
+  };
 
   useEffect(
     () => device.environment.subscribeToForeground(() => autosaver.savePendingDraft()),
@@ -67,12 +72,12 @@ export function useDraft({ project, committedDraft, recoveredDraft }: EditorSour
   /** A failure must not trap the user here; Home then offers the draft again. */
   function removeStoredDraft(): Promise<void> {
     autosaver.cancelPendingSave();
-    return library.discardDraft(draft.projectId).catch(ignoreError);
+    return library.discardDraft(committedDraft.projectId).catch(ignoreError);
   }
 
   async function prepareToLeave(): Promise<boolean> {
     await pendingWorkRef.current;
-    const finalDraft = autosaver.draft.getState();
+    const finalDraft = draft.getState();
     if (isSameDraft(finalDraft, committedDraft)) {
       await removeStoredDraft();
       return true;
@@ -102,9 +107,10 @@ export function useDraft({ project, committedDraft, recoveredDraft }: EditorSour
 
   async function confirmSplitOptions(changes: Partial<SplitOptions>): Promise<boolean> {
     if (!project) return true;
+    const source = draft.getState();
     const staleCount =
-      (await project.countGoodClipsFor(draft)) -
-      (await project.countGoodClipsFor({ ...draft, ...changes }));
+      (await project.countGoodClipsFor(source)) -
+      (await project.countGoodClipsFor({ ...source, ...changes }));
     if (staleCount <= 0) return true;
     return confirmAction({
       tone: 'warning',
@@ -117,7 +123,7 @@ export function useDraft({ project, committedDraft, recoveredDraft }: EditorSour
 
   return {
     draft,
-    settledDraft: useDebouncedValue(draft, TYPING_PAUSE_MS),
+    settledDraft: useDebouncedStore(draft, TYPING_PAUSE_MS),
     updateDraft: autosaver.updateDraft,
     updateSplitOptions: (changes) =>
       void runAction(
@@ -126,7 +132,7 @@ export function useDraft({ project, committedDraft, recoveredDraft }: EditorSour
     deferLeaving: (work) => {
       pendingWorkRef.current = work;
     },
-    invalidFields: showsErrors ? findEmptyFields(draft) : { title: false, body: false },
+    invalidFields,
     hasAutosaveFailed: useStore(autosaver.hasFailed),
     isRecovered,
     discardRecoveredDraft: async () => {

@@ -8,7 +8,6 @@ import { useStableCallback } from './useStableCallback';
 import { useServices } from '../context/ServicesContext';
 import { CodedError, translateError } from '../lib/errors';
 import { pickMediaItem } from '../services/projects/mediaFiles';
-import type { MediaItem } from '../types/project';
 
 export function useMediaPicker({ draft, updateDraft, deferLeaving }: DraftEditor): {
   isPicking: boolean;
@@ -19,18 +18,15 @@ export function useMediaPicker({ draft, updateDraft, deferLeaving }: DraftEditor
   const runAction = useAction();
   const confirmAction = useConfirmation();
   const [isPicking, setIsPicking] = useState(false);
-  // Converting a video takes time, during which the list may be edited.
-  const appendItem = useStableCallback((item: MediaItem) =>
-    updateDraft({ media: [...draft.media, item] }),
-  );
 
   async function pickAndAppend(): Promise<void> {
     setIsPicking(true);
     // Stores the draft, so that a crash cannot leave a picked file that nothing refers to.
     updateDraft({});
     try {
-      const item = await pickMediaItem(device, draft);
-      if (item) appendItem(item);
+      const item = await pickMediaItem(device, draft.getState());
+      // Converting a video takes time, during which the list may have been edited.
+      if (item) updateDraft({ media: [...draft.getState().media, item] });
     } catch (error) {
       if (!(error instanceof CodedError && error.code === 'photo_access_denied')) throw error;
       const opensSettings = await confirmAction({

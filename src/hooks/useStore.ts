@@ -14,20 +14,19 @@ export function useStoreValue<State, Value>(
   return useSyncExternalStore(store.subscribe, () => select(store.getState()));
 }
 
-/** Follows `store` a frame late, so that its other subscribers are painted first. */
-export function useDeferredStore<State>(store: ReadonlyStore<State>): State {
+/** The state once it has stayed the same for `delayMs`. The changes before that render nothing. */
+export function useDebouncedStore<State>(store: ReadonlyStore<State>, delayMs: number): State {
   const [state, setState] = useState(store.getState);
   useEffect(() => {
-    let frame = 0;
-    function scheduleUpdate(): void {
-      cancelAnimationFrame(frame);
-      frame = requestAnimationFrame(() => setState(store.getState()));
-    }
-    const unsubscribe = store.subscribe(scheduleUpdate);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = store.subscribe(() => {
+      clearTimeout(timer);
+      timer = setTimeout(() => setState(store.getState()), delayMs);
+    });
     return () => {
       unsubscribe();
-      cancelAnimationFrame(frame);
+      clearTimeout(timer);
     };
-  }, [store]);
+  }, [store, delayMs]);
   return state;
 }

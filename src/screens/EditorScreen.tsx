@@ -21,6 +21,7 @@ import { useBodyEditing } from '../hooks/useBodyEditing';
 import { useDraft } from '../hooks/useDraft';
 import { useMediaPicker } from '../hooks/useMediaPicker';
 import { useStableCallback } from '../hooks/useStableCallback';
+import { useStoreValue } from '../hooks/useStore';
 import { useWindowShape } from '../hooks/useWindowShape';
 import { loadEditorSource, type EditorSource } from '../services/projects/draftEditing';
 import type { RouteParams } from '../types/navigation';
@@ -48,16 +49,24 @@ function LoadedEditor({ source }: { readonly source: EditorSource }): ReactEleme
   const bodyEditing = useBodyEditing(editor, bodyInputRef);
   const { isPicking, pickMedia } = useMediaPicker(editor);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  const { draft } = editor;
+  const { draft, settledDraft } = editor;
+  const isPreviewSheetShown = isPreviewOpen && !isWide;
+  const previewBody = useStoreValue(
+    draft,
+    (state) => (isPreviewSheetShown ? state : settledDraft).body,
+  );
+  const splitOnSpace = useStoreValue(draft, (state) => state.splitOnSpace);
+  const splitOnPeriod = useStoreValue(draft, (state) => state.splitOnPeriod);
+  const mediaCount = useStoreValue(draft, (state) => state.media.length);
   const openPreview = useCallback(() => setIsPreviewOpen(true), []);
   const editBody = useStableCallback((oldBody: string, body: string) => {
-    if (oldBody === draft.body) bodyEditing.replaceBody({ body });
+    if (oldBody === draft.getState().body) bodyEditing.replaceBody({ body });
   });
   const preview = (
     <PhrasePreview
-      body={isWide ? editor.settledDraft.body : draft.body}
-      splitOnSpace={draft.splitOnSpace}
-      splitOnPeriod={draft.splitOnPeriod}
+      body={previewBody}
+      splitOnSpace={splitOnSpace}
+      splitOnPeriod={splitOnPeriod}
       onEditBody={editBody}
     />
   );
@@ -91,7 +100,7 @@ function LoadedEditor({ source }: { readonly source: EditorSource }): ReactEleme
           )}
         </Fill>
         <EditorToolbar
-          mediaCount={draft.media.length}
+          mediaCount={mediaCount}
           isPickingMedia={isPicking}
           onPaste={bodyEditing.pasteClipboard}
           onInsertSpace={bodyEditing.insertSpace}
@@ -107,7 +116,7 @@ function LoadedEditor({ source }: { readonly source: EditorSource }): ReactEleme
           onClose={bodyEditing.closeRubySheet}
         />
       )}
-      {isPreviewOpen && !isWide && (
+      {isPreviewSheetShown && (
         <Sheet
           title={t('preview.title')}
           testID="preview"

@@ -1,26 +1,22 @@
 import { useEffect, useMemo, useRef, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, type ScrollView, type TextInput } from 'react-native';
+import type { ScrollView, TextInput } from 'react-native';
 
+import { BodyField } from './BodyField';
 import { EditorOptions } from './EditorOptions';
 import { MediaList } from './MediaList';
 import { TextNotices } from './TextNotices';
-import { MAX_BODY_LENGTH, MAX_MEDIA_PARAGRAPH_INDEX } from '../../config/limits';
-import { SPACE } from '../../config/spacing';
-import { LINE_HEIGHT_RATIO, TYPE_SCALE } from '../../config/typography';
+import { MAX_MEDIA_PARAGRAPH_INDEX } from '../../config/limits';
 import type { BodyEditing } from '../../hooks/useBodyEditing';
 import type { DraftEditor } from '../../hooks/useDraft';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { useWindowShape } from '../../hooks/useWindowShape';
+import { useStoreValue } from '../../hooks/useStore';
 import { listParagraphs } from '../../lib/project/draft';
 import { detectLanguage } from '../../lib/text/language';
 import { Banner } from '../Banner';
 import { Card } from '../Layout';
 import { ScrollArea } from '../ScrollArea';
 import { TextField } from '../TextField';
-
-// The body scrolls by itself at a height that fits above the keyboard, so the cursor stays in view.
-const BODY_SHARE_OF_WINDOW = { narrow: 0.3, short: 0.3, wide: 0.4 };
 
 interface EditorFormProps {
   readonly editor: DraftEditor;
@@ -31,7 +27,13 @@ interface EditorFormProps {
 export function EditorForm({ editor, bodyEditing, bodyInputRef }: EditorFormProps): ReactElement {
   const { t } = useTranslation();
   const { draft, settledDraft, updateDraft, invalidFields } = editor;
-  const bodyHeight = useWindowDimensions().height * BODY_SHARE_OF_WINDOW[useWindowShape()];
+  const title = useStoreValue(draft, (state) => state.title);
+  const author = useStoreValue(draft, (state) => state.author);
+  const media = useStoreValue(draft, (state) => state.media);
+  const direction = useStoreValue(draft, (state) => state.direction);
+  const language = useStoreValue(draft, (state) => state.language);
+  const splitOnSpace = useStoreValue(draft, (state) => state.splitOnSpace);
+  const splitOnPeriod = useStoreValue(draft, (state) => state.splitOnPeriod);
   const detectedLanguage = useMemo(() => detectLanguage(settledDraft), [settledDraft]);
   const paragraphs = useMemo(
     () => listParagraphs(settledDraft.body, MAX_MEDIA_PARAGRAPH_INDEX),
@@ -39,7 +41,7 @@ export function EditorForm({ editor, bodyEditing, bodyInputRef }: EditorFormProp
   );
   const updateSplitOptions = useStableCallback(editor.updateSplitOptions);
   const scrollRef = useRef<ScrollView>(null);
-  const mediaCountRef = useRef(draft.media.length);
+  const mediaCountRef = useRef(media.length);
   const hasInvalidField = invalidFields.title || invalidFields.body;
 
   useEffect(() => {
@@ -48,10 +50,9 @@ export function EditorForm({ editor, bodyEditing, bodyInputRef }: EditorFormProp
 
   // A new item appears below the fold, where the user would not see that it was added.
   useEffect(() => {
-    if (draft.media.length > mediaCountRef.current)
-      scrollRef.current?.scrollToEnd({ animated: false });
-    mediaCountRef.current = draft.media.length;
-  }, [draft.media.length]);
+    if (media.length > mediaCountRef.current) scrollRef.current?.scrollToEnd({ animated: false });
+    mediaCountRef.current = media.length;
+  }, [media.length]);
 
   return (
     <ScrollArea ref={scrollRef}>
@@ -78,52 +79,32 @@ export function EditorForm({ editor, bodyEditing, bodyInputRef }: EditorFormProp
         <TextField
           label={t('editor.title')}
           testID="editor-title"
-          value={draft.title}
+          value={title}
           error={invalidFields.title ? t('editor.title_required') : undefined}
-          onChangeText={(title) => updateDraft({ title })}
+          onChangeText={(text) => updateDraft({ title: text })}
         />
         <TextField
           label={t('editor.author')}
           testID="editor-author"
           autoCapitalize="words"
-          value={draft.author ?? ''}
-          onChangeText={(author) => updateDraft({ author })}
+          value={author ?? ''}
+          onChangeText={(text) => updateDraft({ author: text })}
         />
-        <TextField
-          {...bodyEditing.selectionProps}
-          ref={bodyInputRef}
-          label={t('editor.body')}
-          placeholder={t('editor.body_placeholder')}
-          testID="editor-body"
-          multiline
-          lengthLimit={MAX_BODY_LENGTH}
-          value={draft.body}
-          error={invalidFields.body ? t('editor.body_required') : undefined}
-          onChangeText={(body) => updateDraft({ body })}
-          style={[styles.body, { height: bodyHeight }]}
-        />
+        <BodyField ref={bodyInputRef} editor={editor} bodyEditing={bodyEditing} />
         <TextNotices editor={editor} bodyEditing={bodyEditing} />
       </Card>
       <EditorOptions
-        direction={draft.direction}
-        language={draft.language}
-        splitOnSpace={draft.splitOnSpace}
-        splitOnPeriod={draft.splitOnPeriod}
+        direction={direction}
+        language={language}
+        splitOnSpace={splitOnSpace}
+        splitOnPeriod={splitOnPeriod}
         detectedLanguage={detectedLanguage}
         onChange={updateDraft}
         onChangeSplit={updateSplitOptions}
       />
-      {draft.media.length > 0 && (
-        <MediaList media={draft.media} paragraphs={paragraphs} onChange={updateDraft} />
+      {media.length > 0 && (
+        <MediaList media={media} paragraphs={paragraphs} onChange={updateDraft} />
       )}
     </ScrollArea>
   );
 }
-
-const styles = StyleSheet.create({
-  body: {
-    paddingTop: SPACE.md,
-    lineHeight: TYPE_SCALE.body.size * LINE_HEIGHT_RATIO,
-    verticalAlign: 'top',
-  },
-});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { BodyEditing } from '../../hooks/useBodyEditing';
 import type { DraftEditor } from '../../hooks/useDraft';
+import { useStoreValue } from '../../hooks/useStore';
 import { convertToFullWidth, listHalfWidthCharacters } from '../../lib/editing/fullWidth';
 import { findTextProblems } from '../../lib/editing/textProblems';
 import { canTidyText, tidyTextFields, type TextFields } from '../../lib/editing/tidyText';
@@ -23,7 +24,7 @@ export function TextNotices({
   const { t } = useTranslation();
   const [lastTidy, setLastTidy] = useState<{ before: TextFields; after: TextFields } | null>(null);
   const { title, body } = settledDraft;
-  const isVertical = draft.direction === 'vertical';
+  const isVertical = useStoreValue(draft, (state) => state.direction === 'vertical');
   const canTidy = useMemo(() => canTidyText(body), [body]);
   const isJapanese = useMemo(() => containsJapanese(body), [body]);
   const problems = useMemo(() => findTextProblems(body), [body]);
@@ -32,26 +33,36 @@ export function TextNotices({
     [isVertical, title, body],
   );
   // Undo is withdrawn once the body is edited, because it would drop those edits.
-  const canUndoTidy = lastTidy?.after.body === draft.body;
+  const canUndoTidy = useStoreValue(draft, (state) => lastTidy?.after.body === state.body);
 
   function tidyDraft(): void {
-    const after = tidyTextFields(draft);
-    setLastTidy({ before: draft, after });
+    const before = draft.getState();
+    const after = tidyTextFields(before);
+    setLastTidy({ before, after });
     replaceBody(after);
   }
 
   function undoTidy({ before, after }: { before: TextFields; after: TextFields }): void {
+    const current = draft.getState();
     replaceBody({
       body: before.body,
-      title: draft.title === after.title ? before.title : draft.title,
-      author: draft.author === after.author ? before.author : draft.author,
+      title: current.title === after.title ? before.title : current.title,
+      author: current.author === after.author ? before.author : current.author,
     });
     setLastTidy(null);
   }
 
+  function convertDraft(): void {
+    const current = draft.getState();
+    replaceBody({
+      title: convertToFullWidth(current.title),
+      body: convertToFullWidth(current.body),
+    });
+  }
+
   return (
     <>
-      {canUndoTidy ? (
+      {lastTidy && canUndoTidy ? (
         <Banner
           tone="success"
           testID="editor-tidy-done"
@@ -103,11 +114,7 @@ export function TextNotices({
           action={{
             label: t('editor.convert_full_width'),
             testID: 'editor-convert',
-            onPress: () =>
-              replaceBody({
-                title: convertToFullWidth(draft.title),
-                body: convertToFullWidth(draft.body),
-              }),
+            onPress: convertDraft,
           }}
         />
       )}

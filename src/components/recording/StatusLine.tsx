@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { TONE_TOKENS, type Tone } from '../../config/colors';
 import { MIN_TARGET_SIZE, RADIUS, SPACE } from '../../config/spacing';
 import { usePalette } from '../../context/AppearanceContext';
-import { useDeferredStore, useStore } from '../../hooks/useStore';
+import { useDebouncedStore, useStore } from '../../hooks/useStore';
 import type { ControllerProps } from '../../hooks/useRecordingController';
 import { truncateText } from '../../lib/text/truncateText';
 import { Badge } from '../Badge';
@@ -16,6 +16,8 @@ import { Touchable, type ControlProps } from '../Touchable';
 import { HelpText, UiText } from '../UiText';
 
 const LISTED_MISSING_COUNT = 3;
+// Keeps the counter's layout out of the frame that shows a tap's highlight.
+const COUNTER_DELAY_MS = 50;
 
 /** What is happening, or what is left to do. It keeps one height, so that the page never moves. */
 export function StatusLine({ controller }: ControllerProps): ReactElement {
@@ -126,7 +128,7 @@ function StatusButton({ tone, ...control }: ControlProps & { readonly tone: Tone
 function PhraseCounter({
   controller: { transport, project, mode },
 }: ControllerProps): ReactElement {
-  const cursor = useDeferredStore(transport.cursor);
+  const cursor = useDebouncedStore(transport.cursor, COUNTER_DELAY_MS);
   const { recordedCount, phraseCount } = useStore(project.snapshot).project;
   const idleCount = mode === 'authoring' ? recordedCount : 0;
   const count = cursor?.kind === 'active' ? cursor.phraseIndex + 1 : idleCount;
