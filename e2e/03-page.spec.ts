@@ -99,6 +99,39 @@ test('highlights and dots never move the text', async ({ page }) => {
   expect(await page.getByTestId('recording-phrase-2').boundingBox()).toEqual(expectedBox);
 });
 
+test('during a reading only the current phrase is coloured', async ({ page }) => {
+  await openNewBook(page);
+  await clickControls(page, 'recording-mode-assessment', 'recording-record', 'recording-record');
+  await expect(getHighlight(page, 1)).toBeVisible();
+  const filledTestIds = await page
+    .getByTestId('recording-page')
+    .locator('div')
+    .evaluateAll((views) =>
+      views
+        .filter((view) => !getComputedStyle(view).backgroundColor.endsWith(', 0)'))
+        .map((view) => view.dataset.testid),
+    );
+  expect(filledTestIds).toEqual(['recording-highlight-1']);
+});
+
+test('the counter follows the current phrase', async ({ page }) => {
+  await openNewBook(page);
+  await clickControls(page, 'recording-mode-assessment', 'recording-record', 'recording-record');
+  await expect(page.getByTestId('recording-count')).toHaveText('2 / 3');
+});
+
+test('adjacent punctuation marks keep their full width in a row', async ({ page }) => {
+  const body = '「『きょう』……」。';
+  await openNewBook(page, { body });
+  const phrase = page.getByTestId('recording-phrase-1');
+  const textWidth = await phrase.getByText(body).evaluate((view) => {
+    const range = document.createRange();
+    range.selectNodeContents(view);
+    return range.getBoundingClientRect().width;
+  });
+  expect(textWidth).toBeCloseTo((await phrase.boundingBox()).width, 0);
+});
+
 test('the text size is saved for each project', async ({ page }) => {
   await openNewBook(page);
   await clickControls(
