@@ -27,6 +27,7 @@ export class BrowserFileStore implements FileStore {
 
   private readonly database = openFileDatabase();
   private readonly objectUrls = new Map<string, Promise<string>>();
+  private lastRead: { readonly version: string; readonly chunk: ChunkRow } | null = null;
 
   readBytes(path: string): Promise<Uint8Array<ArrayBuffer>> {
     return this.readRange(path, 0, Infinity);
@@ -37,7 +38,7 @@ export class BrowserFileStore implements FileStore {
     const row = await getFileRow(transaction, path);
     const end = Math.min(row.size, offset + length);
     const bytes = new Uint8Array(Math.max(0, end - offset));
-    for (const { start, data } of await findChunks(transaction, row, offset, end)) {
+    for (const { start, data } of await this.readChunks(transaction, row, offset, end)) {
       const part = data.slice(Math.max(0, offset - start), end - start);
       const partBytes = part instanceof Blob ? new Uint8Array(await part.arrayBuffer()) : part;
       bytes.set(partBytes, Math.max(0, start - offset));
@@ -169,10 +170,25 @@ export class BrowserFileStore implements FileStore {
   async resolveUri(path: string): Promise<string> {
     const row = await (await this.database).get('files', path);
     if (!row) return MISSING_FILE_URI;
-    const version = `${row.contentId}:${row.revision}`;
+    const version = getVersion(row);
     const objectUrl = this.objectUrls.get(version) ?? this.readBlob(path).then(URL.createObjectURL);
     this.objectUrls.set(version, objectUrl);
     return objectUrl;
+  }
+
+  /** An import reads thousands of ranges of one Blob, which IndexedDB is slow to return. */
+  private async readChunks(
+    transaction: ReadTransaction,
+    row: FileRow,
+    start: number,
+    end: number,
+  ): Promise<ChunkRow[]> {
+    const version = getVersion(row);
+    const cachedChunk = this.lastRead?.version === version ? this.lastRead.chunk : null;
+    if (cachedChunk && cachedChunk.start <= start && end <= cachedChunk.end) return [cachedChunk];
+    const chunks = await findChunks(transaction, row, start, end);
+    if (chunks.length === 1) this.lastRead = { version, chunk: chunks[0] };
+    return chunks;
   }
 
   private replaceFile(path: string, data: ChunkRow['data']): Promise<void> {
@@ -208,6 +224,10 @@ export class BrowserFileStore implements FileStore {
 
 function createEmptyRow(path: string): FileRow {
   return { path, contentId: crypto.randomUUID(), size: 0, revision: 0 };
+}
+
+function getVersion({ contentId, revision }: FileRow): string {
+  return `${contentId}:${revision}`;
 }
 
 function sumSizes(rows: readonly FileRow[]): number {

@@ -152,6 +152,13 @@ export function testFileStoreContract(createFixture: () => FileStoreFixture) {
     ]);
   });
 
+  test('a range that is read again shows a write made in between', async () => {
+    await files.writeFile('file', Uint8Array.of(1, 2, 3));
+    await files.readRange('file', 1, 1);
+    await files.writeRange('file', 1, Uint8Array.of(9));
+    expect([...(await files.readRange('file', 1, 1))]).toEqual([9]);
+  });
+
   test('listNames gives the direct children, and none for a missing directory', async () => {
     await files.writeFile('a/take.wav', '');
     expect([await files.listNames('a'), await files.listNames('missing')]).toEqual([
