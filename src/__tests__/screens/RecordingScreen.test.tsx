@@ -56,6 +56,17 @@ describe('authoring', () => {
     expect(await readPhrasePitches(app, project)).toEqual([800, 900, 500]);
   });
 
+  it('does not retry a failed dismissal of the introduction', async () => {
+    await openBook('recording-record');
+    const { keyValueStore } = app.device;
+    const setItem = keyValueStore.setItem.bind(keyValueStore);
+    const writeSettings = jest.fn(setItem).mockRejectedValueOnce(new Error('Disk full'));
+    keyValueStore.setItem = (key, value) =>
+      (key === 'settings' ? writeSettings : setItem)(key, value);
+    await readTones([300], 'enter');
+    expect(writeSettings).toHaveBeenCalledTimes(1);
+  });
+
   it('gives haptic feedback for each tap', async () => {
     await openBook('recording-record');
     await readTones([300, 400, 500]);

@@ -177,6 +177,7 @@ describe('after a long recording', () => {
   let project;
   beforeEach(async () => {
     project = await createRecordedBook(app, { body: 'あめ。'.repeat(COMPACTION_CHANGE_COUNT) });
+    await project.waitUntilIdle();
   });
 
   it('leaves no change records for the next load to read', () => {

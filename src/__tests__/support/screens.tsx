@@ -22,12 +22,13 @@ export function settleScreen(action = () => {}) {
   });
 }
 
-// The lists draw their remaining rows from their own timers, which can fire between two acts.
+// The lists and the counter update from their own timers, which can fire between two acts.
 const printError = console.error;
 console.error = (message, componentName, ...rest) => {
-  const isListTimer =
-    /not wrapped in act/.test(message) && /FlashList|VirtualizedList/.test(componentName);
-  if (!isListTimer) printError(message, componentName, ...rest);
+  const isTimerUpdate =
+    /not wrapped in act/.test(message) &&
+    /FlashList|VirtualizedList|PhraseCounter/.test(componentName);
+  if (!isTimerUpdate) printError(message, componentName, ...rest);
 };
 
 export async function mountApp(app) {

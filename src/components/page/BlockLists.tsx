@@ -5,6 +5,7 @@ import { FlatList } from 'react-native';
 import { renderPageBlock } from './PageBlockView';
 import type { PageBlock, PageLayout } from '../../lib/typeset/pageLayout';
 
+// FlashList's default on phones. In a browser it would draw twice as many hidden rows.
 const DRAW_DISTANCE = 250;
 
 export interface BlockListHandle {

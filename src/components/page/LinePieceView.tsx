@@ -97,7 +97,7 @@ function HighlightedGlyphs({ piece }: PieceProps): ReactElement {
   );
   const isPressed = useStoreValue(page.pressedPhraseIndex, (index) => index === phraseIndex);
   const kind = cursorKind ?? (isPressed ? 'selected' : 'none');
-  // During a reading every highlight stays mounted, so that a tap changes colours and no layout.
+  // During a reading every highlight stays mounted, so that a tap only changes colours.
   const hasHighlight = kind !== 'none' || !page.isInteractive;
   return (
     <>

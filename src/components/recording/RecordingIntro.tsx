@@ -15,16 +15,17 @@ export function RecordingIntro({
 }: ControllerProps & { readonly floats: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const { settings } = useServices();
-  const { hasSeenRecordingIntro } = useSettings();
-  const isDue = !hasSeenRecordingIntro && mode === 'authoring' && canRecord;
+  const isDue = !useSettings().hasSeenRecordingIntro && mode === 'authoring' && canRecord;
   const dismissIntro = useCallback(
     () => void settings.updateSettings({ hasSeenRecordingIntro: true }).catch(ignoreError),
     [settings],
   );
 
+  // The flag is not a dependency: a failed write resets it, which would retry in a loop.
   useEffect(() => {
-    if (activity === 'finishing' && !hasSeenRecordingIntro) dismissIntro();
-  }, [activity, hasSeenRecordingIntro, dismissIntro]);
+    if (activity === 'finishing' && !settings.state.getState().hasSeenRecordingIntro)
+      dismissIntro();
+  }, [activity, settings, dismissIntro]);
 
   if (!isDue || (floats && activity !== 'idle')) return null;
   return (

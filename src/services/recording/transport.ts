@@ -75,7 +75,8 @@ export class Transport {
       await this.playbackReleased;
       await session.recordPhrases();
     });
-    await this.project.compactClipList();
+    // Not awaited: the transport is idle again, and the caller must resume before its next use.
+    void this.project.compactClipList();
   }
 
   /** Times a reading from the title on. Resolves with null if another reading is under way. */
