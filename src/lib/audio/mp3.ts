@@ -20,11 +20,13 @@ export interface Mp3File {
 /** A constant-rate mono encoder. `yieldIfDue` is awaited between frames. */
 export class Mp3StreamEncoder {
   private readonly encoder = new Mp3Encoder(1, MASTER_SAMPLE_RATE, BIT_RATE_KBPS);
+  private sampleCount = 0;
 
   constructor(private readonly yieldIfDue: () => Promise<void>) {}
 
   async encodeSamples(samples: Int16Array): Promise<Uint8Array> {
     const chunks: Uint8Array[] = [];
+    this.sampleCount += samples.length;
     for (let start = 0; start < samples.length; start += SAMPLES_PER_FRAME) {
       await this.yieldIfDue();
       chunks.push(this.encoder.encodeBuffer(samples.subarray(start, start + SAMPLES_PER_FRAME)));
@@ -32,10 +34,10 @@ export class Mp3StreamEncoder {
     return concatBytes(chunks);
   }
 
-  async flushFrames(): Promise<Uint8Array> {
-    await this.yieldIfDue();
-    // The library returns an Int8Array, whatever its types say.
-    return new Uint8Array(this.encoder.flush());
+  /** Gives the bytes of the library's `flush`, which encodes up to four frames without yielding. */
+  flushFrames(): Promise<Uint8Array> {
+    const frameCount = Math.ceil(this.sampleCount / SAMPLES_PER_FRAME) + MAX_PADDING_FRAME_COUNT;
+    return this.encodeSamples(new Int16Array(frameCount * SAMPLES_PER_FRAME - this.sampleCount));
   }
 }
 
